@@ -1,0 +1,2 @@
+export type CommunityServerEvents = Record<never, never>;
+export type CommunityClientEvents = Record<never, never>;

@@ -1,0 +1,87 @@
+import {z} from 'zod';
+
+import {LIMITS} from '../limits.ts';
+import {parsePhone} from '../phone.ts';
+import {type TextRule, userText} from '../text.ts';
+import {idSchema, timeSchema} from './common.ts';
+
+export const DISPLAY_NAME_RULE: TextRule = {max: LIMITS.displayNameLength};
+
+export const profileSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  role: z.enum(['member', 'admin']),
+  adFree: z.boolean(),
+  newsPush: z.boolean(),
+  pushToken: z.string().nullable(),
+  phoneShared: z.string().nullable(),
+  createdAt: timeSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+const phoneSchema = z
+  .string()
+  .max(64)
+  .overwrite(typed => parsePhone(typed) ?? typed)
+  .refine(
+    phone => parsePhone(phone) !== null,
+    'must be a Bahraini number, or start with + and its country code',
+  );
+
+export const profileChangesSchema = z
+  .strictObject({
+    displayName: userText(DISPLAY_NAME_RULE),
+    phoneShared: phoneSchema.nullable(),
+    pushToken: userText({max: 4096}).nullable(),
+    newsPush: z.boolean(),
+  })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+
+export const nonceSchema = z.object({nonce: z.string()});
+
+export const sessionRequestSchema = z.object({
+  identityToken: z.string().min(1),
+  displayName: userText(DISPLAY_NAME_RULE).optional(),
+  /** Apple's, exchanged so that deleting the account can revoke the sign-in. */
+  authorizationCode: userText({max: 1024}).optional(),
+});
+export type SessionRequest = z.infer<typeof sessionRequestSchema>;
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  profile: profileSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+/** `GET /capabilities`: what this server offers, readable signed out. */
+export const capabilitiesSchema = z.object({
+  tips: z.boolean(),
+  trial: z
+    .object({
+      samples: z.array(
+        z.object({
+          subject: z.string(),
+          displayName: z.string(),
+          role: profileSchema.shape.role,
+        }),
+      ),
+    })
+    .nullable(),
+});
+export type Capabilities = z.infer<typeof capabilitiesSchema>;
+
+export const trialIdentityRequestSchema = z.object({
+  subject: userText({max: 255}),
+  nonce: userText({max: 255}),
+});
+export const trialIdentitySchema = z.object({identityToken: z.string()});
+
+/** The body of `POST /tips`, which answers with the profile. */
+export const tipRequestSchema = z.object({receipt: userText({max: 8192})});
+
+/** `POST /trial/receipts`: the trial's stand-in for a store, charging nothing. */
+export const trialReceiptRequestSchema = z.object({
+  action: z.enum(['purchase', 'restore']),
+});
+export const trialReceiptSchema = z.object({receipt: z.string().nullable()});

@@ -1,0 +1,87 @@
+import {z} from 'zod';
+
+import {LIMITS} from '../limits.ts';
+import {STATUSES} from '../status.ts';
+import {userText} from '../text.ts';
+import {idSchema, timeSchema, versionSchema} from './common.ts';
+
+export const REASONS = [
+  'low_battery',
+  'poor_signal',
+  'in_shelter',
+  'at_work',
+  'taking_a_break',
+] as const;
+export type Reason = (typeof REASONS)[number];
+
+/** The region of someone who is near no bundled city. */
+export const ELSEWHERE = 'elsewhere';
+
+const modeSchema = z.enum(['active', 'sleep']);
+export type CheckInMode = z.infer<typeof modeSchema>;
+
+const {checkInMinutes, sleepMinutes} = LIMITS;
+
+const durationProblem = (mode: CheckInMode, minutes: number): string | null => {
+  if (mode === 'active') {
+    return checkInMinutes.some(allowed => allowed === minutes)
+      ? null
+      : `must be one of ${checkInMinutes.join(', ')}`;
+  }
+  const {min, max, step} = sleepMinutes;
+  return minutes >= min && minutes <= max && minutes % step === 0
+    ? null
+    : `must be ${min} to ${max} for sleep, in steps of ${step}`;
+};
+
+export const checkInRequestSchema = z
+  .object({
+    id: idSchema,
+    mode: modeSchema,
+    durationMinutes: z.number(),
+    region: userText({max: LIMITS.regionLength}),
+    countryCode: z.string().regex(/^[A-Z]{2}$/, 'must be two capital letters'),
+    tappedAt: timeSchema.optional(),
+    reason: z.enum(REASONS).nullish(),
+    resolvesAlertId: idSchema.nullish(),
+  })
+  .superRefine(({mode, durationMinutes}, context) => {
+    const message = durationProblem(mode, durationMinutes);
+    if (message) {
+      context.addIssue({code: 'custom', path: ['durationMinutes'], message});
+    }
+  });
+export type CheckInRequest = z.infer<typeof checkInRequestSchema>;
+
+export const checkInSchema = z.object({
+  id: idSchema,
+  mode: modeSchema,
+  region: z.string(),
+  countryCode: z.string(),
+  startedAt: timeSchema,
+  expiresAt: timeSchema,
+  reason: z.enum(REASONS).nullable(),
+});
+export type CheckIn = z.infer<typeof checkInSchema>;
+
+export const alertSchema = z.object({
+  id: idSchema,
+  region: z.string().nullable(),
+  countryCode: z.string().nullable(),
+  note: z.string().nullable(),
+  tappedAt: timeSchema,
+  createdAt: timeSchema,
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const personStatusSchema = z.object({
+  userId: idSchema,
+  displayName: z.string(),
+  version: versionSchema,
+  /** As of the reply. The app derives it afresh. */
+  status: z.enum(STATUSES),
+  checkIn: checkInSchema.nullable(),
+  /** The latest, while unresolved. */
+  alert: alertSchema.nullable(),
+});
+export type PersonStatus = z.infer<typeof personStatusSchema>;

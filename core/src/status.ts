@@ -1,0 +1,41 @@
+import {LIMITS} from './limits.ts';
+
+export const STATUSES = [
+  'safe',
+  'sleeping',
+  'overdue',
+  'unknown',
+  'alert',
+] as const;
+export type Status = (typeof STATUSES)[number];
+
+/** The stored facts that a status is derived from. */
+export type StatusFacts = {
+  checkIn: {mode: 'active' | 'sleep'; expiresAt: string} | null;
+  alert: {createdAt: string} | null;
+};
+
+const alertStatusEnd = (alert: {createdAt: string}): number =>
+  Date.parse(alert.createdAt) + LIMITS.alertStatusMs;
+
+export const deriveStatus = (
+  {checkIn, alert}: StatusFacts,
+  now: number,
+): Status => {
+  if (alert && now < alertStatusEnd(alert)) return 'alert';
+  if (!checkIn) return 'unknown';
+  if (now >= Date.parse(checkIn.expiresAt)) return 'overdue';
+  return checkIn.mode === 'sleep' ? 'sleeping' : 'safe';
+};
+
+/** The next instant at which time alone may change the status, or Infinity. */
+export const nextStatusChange = (
+  {checkIn, alert}: StatusFacts,
+  now: number,
+): number =>
+  Math.min(
+    ...[
+      alert ? alertStatusEnd(alert) : Infinity,
+      checkIn ? Date.parse(checkIn.expiresAt) : Infinity,
+    ].filter(instant => instant > now),
+  );

@@ -1,0 +1,22 @@
+import {fileURLToPath} from 'node:url';
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {test: {name: 'core', include: ['core/**/*.test.ts']}},
+      'server/vitest.*config.{js,ts}',
+      {
+        resolve: {
+          alias: {src: fileURLToPath(new URL('app/src', import.meta.url))},
+        },
+        test: {
+          name: 'headless',
+          include: ['e2e/headless/**/*.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
