@@ -1,0 +1,47 @@
+import {StyleSheet} from 'react-native';
+import {
+  GoogleOneTapSignIn,
+  GoogleSignInButton,
+} from 'react-native-nitro-google-signin';
+import {googleClientId} from 'src/config';
+
+import type {RequestIdentity, SignInButton, SignInButtonProps} from './types';
+
+const GoogleButton = ({onPress, isDark, label}: SignInButtonProps) => (
+  <GoogleSignInButton
+    accessibilityLabel={label}
+    colorScheme={isDark ? 'dark' : 'light'}
+    size="wide"
+    disabled={false}
+    // The button's own flow would sign in without the server's nonce.
+    signInBehavior="none"
+    onPress={onPress}
+    style={styles.button}
+  />
+);
+
+export const PlatformSignInButton: SignInButton = googleClientId
+  ? GoogleButton
+  : null;
+
+export const requestIdentity: RequestIdentity = async nonce => {
+  if (!googleClientId) {
+    throw new Error('This build has no EXPO_PUBLIC_GOOGLE_CLIENT_ID.');
+  }
+  // The nonce is part of the configuration, and is new for each attempt.
+  GoogleOneTapSignIn.configure({webClientId: googleClientId, nonce});
+  await GoogleOneTapSignIn.checkPlayServices();
+  const {type, data} = await GoogleOneTapSignIn.presentExplicitSignIn();
+  if (type === 'cancelled') return null;
+  if (!data) throw new Error('This phone has no Google account.');
+  // The library stores the token and the email address, which nothing needs.
+  await GoogleOneTapSignIn.signOut().catch(() => undefined);
+  return {
+    identityToken: data.idToken,
+    suggestedName: data.user.givenName ?? undefined,
+  };
+};
+
+const styles = StyleSheet.create({
+  button: {alignSelf: 'center', maxWidth: '100%'},
+});

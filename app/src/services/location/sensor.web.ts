@@ -1,0 +1,31 @@
+import type {Permission} from '../types';
+import {FIX_TIMEOUT, type FixResult, waitForFix} from './waitForFix';
+
+// expo-location's web version takes two fixes, the first without a time limit.
+
+export const locationPermission = async (): Promise<Permission> => {
+  if (!navigator.geolocation) return 'denied';
+  try {
+    const {state} = await navigator.permissions.query({name: 'geolocation'});
+    return state === 'prompt' ? 'undetermined' : state;
+  } catch {
+    return 'undetermined';
+  }
+};
+
+const readPosition = (): Promise<FixResult> =>
+  new Promise(resolve =>
+    navigator.geolocation.getCurrentPosition(
+      ({coords}) => resolve(coords),
+      error =>
+        resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'no_fix'),
+      {enableHighAccuracy: false, maximumAge: 0, timeout: FIX_TIMEOUT},
+    ),
+  );
+
+export const takeFix = async (): Promise<FixResult> => {
+  const permission = await locationPermission();
+  if (permission === 'denied') return 'denied';
+  // The browser's own timeout starts once its prompt has been answered.
+  return permission === 'granted' ? waitForFix(readPosition()) : readPosition();
+};

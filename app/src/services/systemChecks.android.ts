@@ -1,0 +1,44 @@
+import {
+  AndroidImportance,
+  getNotificationChannelAsync,
+} from 'expo-notifications';
+import {Linking} from 'react-native';
+import {AndroidNotificationSetting} from 'react-native-notify-kit';
+
+import type {ChannelId} from './notifier/channels';
+import {notifyKit} from './notifyKit';
+import type {SystemCheck} from './types';
+
+const ALERTS: ChannelId = 'alerts';
+
+export const readSystemChecks = async (): Promise<SystemCheck[]> => {
+  const [settings, channel, isBatteryLimited] = await Promise.all([
+    notifyKit.getNotificationSettings(),
+    // Asking for `bypassDnd` is not enough: only the person can grant it.
+    getNotificationChannelAsync(ALERTS),
+    notifyKit.isBatteryOptimizationEnabled(),
+  ]);
+  return [
+    {
+      name: 'exactAlarms',
+      isGranted: settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+      openSettings: () => notifyKit.openAlarmPermissionSettings(),
+    },
+    {
+      name: 'doNotDisturb',
+      // A channel that was silenced or switched off rings through nothing.
+      isGranted:
+        channel?.bypassDnd === true &&
+        channel.importance >= AndroidImportance.DEFAULT,
+      openSettings: () => notifyKit.openNotificationSettings(ALERTS),
+    },
+    {
+      name: 'battery',
+      isGranted: !isBatteryLimited,
+      openSettings: () => notifyKit.openBatteryOptimizationSettings(),
+    },
+  ];
+};
+
+export const openAppSettings: (() => Promise<void>) | null = () =>
+  Linking.openSettings();
