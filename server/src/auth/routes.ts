@@ -1,0 +1,40 @@
+import {nonceSchema, sessionRequestSchema, sessionSchema} from '@safety/core';
+
+import type {Context} from '../context.ts';
+import type {Scopes} from '../http/scopes.ts';
+import {type IdentityProvider, verifyIdentity} from './identity.ts';
+import {issueNonce, signIn, signOut} from './signIn.ts';
+
+export const addAuthRoutes = (
+  {anyone, member}: Scopes,
+  context: Context,
+  providers: IdentityProvider[],
+): void => {
+  anyone.post(
+    '/auth/nonce',
+    {schema: {response: {200: nonceSchema}}},
+    async () => ({nonce: await issueNonce(context)}),
+  );
+
+  anyone.post(
+    '/auth/session',
+    {schema: {body: sessionRequestSchema, response: {200: sessionSchema}}},
+    async ({body}) => {
+      const identity = await verifyIdentity(
+        providers,
+        body.identityToken,
+        context.clock(),
+      );
+      return signIn(context, identity, body);
+    },
+  );
+
+  member.delete(
+    '/auth/session',
+    {config: {unlimited: true}},
+    async ({account}, reply) => {
+      await signOut(context, account);
+      return reply.code(204).send();
+    },
+  );
+};

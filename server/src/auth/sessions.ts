@@ -1,0 +1,103 @@
+import {MINUTE, type Profile} from '@safety/core';
+import {LRUCache} from 'lru-cache';
+import {hash, randomBytes} from 'node:crypto';
+import {EventEmitter} from 'node:events';
+
+import type {Database, Statement, Store} from '../db/database.ts';
+
+export type Account = {
+  userId: string;
+  role: Profile['role'];
+  tokenHash: string;
+};
+export type SessionKey = Pick<Account, 'userId' | 'tokenHash'>;
+
+export type Sessions = {
+  /** Null for an unknown token. Throws when the database cannot say. */
+  find: (tokenHash: string) => Promise<Account | null>;
+  /** Call after the commit, so that this server never waits for the NOTIFY. */
+  forget: (keys: SessionKey[]) => void;
+  events: EventEmitter<{
+    changed: [SessionKey];
+    disconnected: [];
+    /** Any session may have changed unheard. */
+    reconnected: [];
+  }>;
+};
+
+const CHANNEL = 'session_changed';
+
+const FIND_SESSION: Statement = {
+  name: 'find-session',
+  text: `
+    select user_id as "userId", role, token_hash as "tokenHash"
+    from sessions join profiles on id = user_id
+    where token_hash = $1`,
+};
+
+const ANNOUNCE_SESSIONS: Statement = {
+  name: 'announce-sessions',
+  text: `
+    select user_id as "userId", token_hash as "tokenHash",
+      pg_notify('${CHANNEL}', user_id || ' ' || token_hash)
+    from sessions where user_id = $1`,
+};
+
+export const randomToken = (): string => randomBytes(32).toString('base64url');
+
+export const hashToken = (token: string): string =>
+  hash('sha256', token, 'base64url');
+
+/**
+ * Call in any transaction that ends a person's sessions or changes their role,
+ * before deleting them. At the commit, every server drops what it had cached.
+ */
+export const announceSessionChange = (
+  {run}: Store,
+  userId: string,
+): Promise<SessionKey[]> => run<SessionKey>(ANNOUNCE_SESSIONS, [userId]);
+
+export const createSessions = async (database: Database): Promise<Sessions> => {
+  // The lifetime only bounds the harm of a listener that died unnoticed.
+  const cache = new LRUCache<string, Account>({max: 100_000, ttl: 5 * MINUTE});
+  const events: Sessions['events'] = new EventEmitter();
+  let listening = false;
+  let changeCount = 0;
+
+  const find: Sessions['find'] = async tokenHash => {
+    const cached = cache.get(tokenHash);
+    if (cached) return cached;
+    const changesBefore = changeCount;
+    const [account] = await database.run<Account>(FIND_SESSION, [tokenHash]);
+    if (!account) return null;
+    // The answer may predate a sign-out that was heard meanwhile.
+    if (changeCount !== changesBefore) return find(tokenHash);
+    if (listening) cache.set(tokenHash, account);
+    return account;
+  };
+
+  const forget: Sessions['forget'] = keys => {
+    changeCount += 1;
+    for (const key of keys) {
+      cache.delete(key.tokenHash);
+      events.emit('changed', key);
+    }
+  };
+
+  await database.listen(CHANNEL, {
+    onMessage: payload => {
+      const [userId = '', tokenHash = ''] = payload.split(' ');
+      forget([{userId, tokenHash}]);
+    },
+    onListening: isListening => {
+      if (isListening === listening) return;
+      listening = isListening;
+      changeCount += 1;
+      cache.clear();
+      if (listening) events.emit('reconnected');
+      else events.emit('disconnected');
+    },
+  });
+
+  return {find, forget, events};
+};

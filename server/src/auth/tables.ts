@@ -1,0 +1,34 @@
+import {index, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+
+import {ownerId} from '../account/tables.ts';
+import {instant} from '../db/columns.ts';
+
+export const identities = pgTable(
+  'identities',
+  {
+    provider: text().notNull(),
+    subject: text().notNull(),
+    userId: ownerId(),
+    /** Apple's, kept only to revoke the sign-in when the account is deleted. */
+    refreshToken: text(),
+  },
+  table => [
+    primaryKey({columns: [table.provider, table.subject]}),
+    index().on(table.userId),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: ownerId(),
+    createdAt: instant().notNull(),
+  },
+  table => [index().on(table.userId)],
+);
+
+export const nonces = pgTable('nonces', {
+  value: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});

@@ -1,0 +1,39 @@
+import {type Capabilities, SECOND, capabilitiesSchema} from '@safety/core';
+import {setTimeout as sleep} from 'node:timers/promises';
+
+import type {Context} from '../context.ts';
+import {PING} from '../db/database.ts';
+import {unavailable} from '../http/refusal.ts';
+import type {Scopes} from '../http/scopes.ts';
+
+const HEALTH_TIMEOUT_MS = 3 * SECOND;
+
+export const addServiceRoutes = (
+  {anyone}: Scopes,
+  {run}: Context,
+  capabilities: Capabilities,
+): void => {
+  const config = {unlimited: true};
+
+  anyone.get('/health', {config}, async () => {
+    const answered = await Promise.race([
+      run(PING).catch(() => false),
+      sleep(HEALTH_TIMEOUT_MS, false, {ref: false}),
+    ]);
+    if (!answered) throw unavailable();
+    return {status: 'ok'};
+  });
+
+  // Fastify answers HEAD for every GET.
+  anyone.get('/reachability', {config}, (_request, reply) =>
+    reply.code(204).send(),
+  );
+
+  anyone.get(
+    '/capabilities',
+    {config, schema: {response: {200: capabilitiesSchema}}},
+    () => capabilities,
+  );
+
+  anyone.get('/openapi.json', {schema: {hide: true}}, () => anyone.swagger());
+};

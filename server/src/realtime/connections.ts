@@ -1,0 +1,100 @@
+import {LIMITS, SECOND} from '@safety/core';
+
+import {hashToken} from '../auth/sessions.ts';
+import type {Context} from '../context.ts';
+import {type Stop, repeat} from '../repeat.ts';
+import {
+  ADMINS_ROOM,
+  type MemberSocket,
+  dropConnection,
+  socketsOf,
+} from './realtime.ts';
+
+const SWEEP_MS = SECOND;
+const MAX_UNSENT_PACKETS = 500;
+const MAX_EVENTS_A_SWEEP = 500;
+
+const unsentPackets = ({conn}: MemberSocket): number =>
+  (conn as unknown as {writeBuffer: unknown[]}).writeBuffer.length;
+
+const joinRoleRoom = (socket: MemberSocket): void => {
+  if (socket.data.account.role === 'admin') void socket.join(ADMINS_ROOM);
+  else void socket.leave(ADMINS_ROOM);
+};
+
+const answerProbe = (answer: unknown): void => {
+  if (typeof answer === 'function') answer();
+};
+
+/** Socket.IO checks a token once, so sign-outs and role changes end up here. */
+const recheckSession = async (
+  {sessions}: Context,
+  socket: MemberSocket,
+): Promise<void> => {
+  try {
+    const account = await sessions.find(socket.data.account.tokenHash);
+    if (!account) return void socket.disconnect(true);
+    socket.data.account = account;
+    if (socket.connected) joinRoleRoom(socket);
+  } catch {
+    dropConnection(socket);
+  }
+};
+
+/** Admits signed-in sockets and keeps each within its limits. */
+export const acceptConnections = (
+  context: Context,
+  onConnection: (socket: MemberSocket) => void,
+): Stop => {
+  const {sessions, log} = context;
+  const {io} = context.realtime;
+
+  io.use((socket, next) => {
+    const {token} = socket.handshake.auth as {token?: unknown};
+    if (typeof token !== 'string') return next(new Error('unauthorized'));
+    sessions.find(hashToken(token)).then(
+      account => {
+        if (!account) return next(new Error('unauthorized'));
+        socket.data = {account, eventCount: 0};
+        next();
+      },
+      () => next(new Error('unavailable')),
+    );
+  });
+
+  io.on('connection', socket => {
+    const {userId} = socket.data.account;
+    void socket.join(userId);
+    joinRoleRoom(socket);
+    // The oldest is the likeliest to be dead, and the newest must get alerts.
+    socketsOf(io, userId)
+      .slice(0, -LIMITS.socketsPerAccount)
+      .forEach(oldest => oldest.disconnect(true));
+
+    socket.use((_event, next) => {
+      if (++socket.data.eventCount <= MAX_EVENTS_A_SWEEP) next();
+      else dropConnection(socket);
+    });
+    socket.on('connection:probe', answerProbe);
+    onConnection(socket);
+  });
+
+  sessions.events.on('changed', ({userId, tokenHash}) => {
+    for (const socket of socketsOf(io, userId)) {
+      if (socket.data.account.tokenHash !== tokenHash) continue;
+      void recheckSession(context, socket);
+    }
+  });
+  // A commit whose answer was lost with the database was never emitted, and a
+  // sign-out may have gone unheard. Reconnecting puts both right.
+  sessions.events.on('reconnected', () =>
+    io.sockets.sockets.forEach(dropConnection),
+  );
+
+  return repeat('the socket sweep', SWEEP_MS, log, () => {
+    for (const socket of io.sockets.sockets.values()) {
+      socket.data.eventCount = 0;
+      if (unsentPackets(socket) > MAX_UNSENT_PACKETS) dropConnection(socket);
+    }
+  });
+};

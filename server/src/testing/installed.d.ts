@@ -1,0 +1,3 @@
+export const postgresProgram: (name: string) => string;
+export const isPostgresInstalled: () => boolean;
+export const isRedisInstalled: () => boolean;
