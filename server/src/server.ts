@@ -1,93 +1,127 @@
+import {SECOND} from '@safety/core';
 import type {FastifyInstance} from 'fastify';
 import type {AddressInfo} from 'node:net';
 import type {Logger} from 'pino';
 
-import {addCommunityRoutes, handleCommunityEvents} from './admin/index.ts';
-import type {IdentityProvider} from './auth/identity.ts';
-import {addAuthRoutes} from './auth/routes.ts';
+import {handleCommunityEvents} from './admin/index.ts';
 import {createSessions} from './auth/sessions.ts';
 import type {Clock, Context} from './context.ts';
 import {type Storage, openDatabase, prepareDatabase} from './db/open.ts';
 import {createApp} from './http/app.ts';
 import {createRateLimiter} from './http/rateLimiter.ts';
 import {createScopes} from './http/scopes.ts';
-import {addServiceRoutes} from './operations/routes.ts';
+import {watchDeadlines} from './notices/deadlines.ts';
+import {serveMetrics} from './operations/metrics.ts';
+import {purgeOnSchedule} from './operations/purge.ts';
+import {createAcknowledgementHandler} from './realtime/acknowledgements.ts';
 import {acceptConnections} from './realtime/connections.ts';
-import {createRealtime} from './realtime/realtime.ts';
-import {connectRedis} from './realtime/redis.ts';
-import {createTrialIssuer} from './trial/issuer.ts';
-import {addTrialRoutes} from './trial/routes.ts';
-import {SAMPLE_SIGN_INS, addSamples} from './trial/samples.ts';
+import {closeRealtime, createRealtime} from './realtime/realtime.ts';
+import {redeliver} from './realtime/redelivery.ts';
+import {closeRedis, connectRedis} from './realtime/redis.ts';
+import type {Stop} from './repeat.ts';
+import {type RouteOptions, addRoutes} from './routes.ts';
+import {addSamples} from './trial/samples.ts';
 import {guardTrial, hasLoopbackHost, serveWebApp} from './trial/web.ts';
 
-export type ServerOptions = {
+export type ServerOptions = RouteOptions & {
   storage: Storage;
   host: string;
   port: number;
   log: Logger;
   clock?: Clock;
   redisUrl?: string;
+  /** Addresses or ranges whose X-Forwarded-For is believed. */
   trustedProxies?: string[];
-  providers?: IdentityProvider[];
-  /** Left out, this is a production server. */
-  trial?: {samples: boolean; lan?: boolean; webRoot?: string};
+  metrics?: {host: string; port: number};
 };
 
 export type RunningServer = {
   app: FastifyInstance;
   context: Context;
   port: number;
-  close: () => Promise<void>;
+  /** Finishes the requests under way, then lets go of everything. */
+  close: Stop;
 };
 
-export const startServer = async (
+const REQUEST_GRACE_MS = 3 * SECOND;
+
+const closeHttp = async (app: FastifyInstance): Promise<void> => {
+  const cutOff = setTimeout(
+    () => app.server.closeAllConnections(),
+    REQUEST_GRACE_MS,
+  );
+  await app.close();
+  clearTimeout(cutOff);
+};
+
+const assemble = async (
   options: ServerOptions,
-): Promise<RunningServer> => {
-  const {log, trial, clock = Date.now} = options;
-  const database = await openDatabase(options.storage, log);
-  await prepareDatabase(database, trial ? 'trial' : 'production');
-  const redis = options.redisUrl
-    ? await connectRedis(options.redisUrl, log)
-    : undefined;
+  onClose: (stop: Stop) => void,
+): Promise<Omit<RunningServer, 'close'>> => {
+  const {log, trial, redisUrl, clock = Date.now} = options;
   const admits = trial && !trial.lan ? hasLoopbackHost : () => true;
-  const realtime = createRealtime(redis, admits);
-  const sessions = await createSessions(database);
-  const context: Context = {...database, clock, log, realtime, sessions};
+
+  const database = await openDatabase(options.storage, log);
+  onClose(database.close);
+  await prepareDatabase(database, trial ? 'trial' : 'production');
+  const redis = redisUrl ? await connectRedis(redisUrl, log) : undefined;
+  if (redis) onClose(() => closeRedis(redis));
+
   const app = await createApp(clock, log, options.trustedProxies);
+  const sessions = await createSessions(database);
+  const realtime = createRealtime(app.server, redis, admits);
+  onClose(() => closeHttp(app));
+  onClose(() => closeRealtime(realtime));
+  const {db, run, transaction} = database;
+  const context: Context = {
+    db,
+    run,
+    transaction,
+    clock,
+    log,
+    realtime,
+    sessions,
+  };
+
+  if (options.metrics) {
+    onClose(await serveMetrics(app, context, redis, options.metrics));
+  }
   if (trial) await guardTrial(app, admits);
+  if (trial?.webRoot) await serveWebApp(app, trial.webRoot);
   const scopes = await createScopes(
     app,
     sessions,
     createRateLimiter(clock, redis),
   );
-  const providers = [...(options.providers ?? [])];
-  if (trial) {
-    const issuer = await createTrialIssuer(context);
-    providers.push(issuer.provider);
-    addTrialRoutes(scopes, issuer);
-    if (trial.webRoot) await serveWebApp(app, trial.webRoot);
-    if (trial.samples) await addSamples(context);
-  }
-  addServiceRoutes(scopes, context, {
-    tips: false,
-    trial: trial ? {samples: trial.samples ? SAMPLE_SIGN_INS : []} : null,
-  });
-  addAuthRoutes(scopes, context, providers);
-  addCommunityRoutes(scopes, context);
-  realtime.io.attach(app.server);
-  const stop = acceptConnections(context, socket =>
-    handleCommunityEvents(socket, context),
+  await addRoutes(scopes, context, options);
+  if (trial?.samples) await database.exclusively(() => addSamples(context));
+
+  const handleAcknowledgements = createAcknowledgementHandler(context);
+  onClose(
+    acceptConnections(context, redis, socket => {
+      handleAcknowledgements(socket);
+      handleCommunityEvents(socket, context);
+    }),
   );
-  await app.listen({host: options.host, port: options.port});
-  return {
-    app,
-    context,
-    port: (app.server.address() as AddressInfo).port,
-    close: async () => {
-      await stop();
-      realtime.io.engine.close();
-      await app.close();
-      await database.close();
-    },
+
+  await app.listen({host: options.host, port: options.port, backlog: 8192});
+  onClose(watchDeadlines(context));
+  onClose(redeliver(context));
+  onClose(purgeOnSchedule(context));
+  return {app, context, port: (app.server.address() as AddressInfo).port};
+};
+
+export const startServer = async (
+  options: ServerOptions,
+): Promise<RunningServer> => {
+  const stops: Stop[] = [];
+  const close = async () => {
+    for (const stop of stops.splice(0).reverse()) await stop();
   };
+  try {
+    return {...(await assemble(options, stop => stops.push(stop))), close};
+  } catch (error) {
+    await close();
+    throw error;
+  }
 };

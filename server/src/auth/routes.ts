@@ -1,7 +1,7 @@
 import {nonceSchema, sessionRequestSchema, sessionSchema} from '@safety/core';
 
 import type {Context} from '../context.ts';
-import type {Scopes} from '../http/scopes.ts';
+import {NO_CONTENT, type Scopes} from '../http/scopes.ts';
 import {type IdentityProvider, verifyIdentity} from './identity.ts';
 import {issueNonce, signIn, signOut} from './signIn.ts';
 
@@ -31,7 +31,7 @@ export const addAuthRoutes = (
 
   member.delete(
     '/auth/session',
-    {config: {unlimited: true}},
+    {config: {unlimited: true}, schema: {response: NO_CONTENT}},
     async ({account}, reply) => {
       await signOut(context, account);
       return reply.code(204).send();

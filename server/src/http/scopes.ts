@@ -8,6 +8,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import {z} from 'zod';
 
 import {type Account, type Sessions, hashToken} from '../auth/sessions.ts';
 import type {RateLimiter} from './rateLimiter.ts';
@@ -34,6 +35,9 @@ export type Routes = FastifyInstance<
 
 /** Where a route is added decides who may call it. Paths are written in full. */
 export type Scopes = {anyone: Routes; member: Routes; admin: Routes};
+
+/** The `response` schema of a route that answers with nothing. */
+export const NO_CONTENT = {204: z.undefined()};
 
 type Guard = (request: FastifyRequest) => Promise<void>;
 

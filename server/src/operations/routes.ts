@@ -4,7 +4,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import type {Context} from '../context.ts';
 import {PING} from '../db/database.ts';
 import {unavailable} from '../http/refusal.ts';
-import type {Scopes} from '../http/scopes.ts';
+import {NO_CONTENT, type Scopes} from '../http/scopes.ts';
 
 const HEALTH_TIMEOUT_MS = 3 * SECOND;
 
@@ -25,8 +25,10 @@ export const addServiceRoutes = (
   });
 
   // Fastify answers HEAD for every GET.
-  anyone.get('/reachability', {config}, (_request, reply) =>
-    reply.code(204).send(),
+  anyone.get(
+    '/reachability',
+    {config, schema: {response: NO_CONTENT}},
+    (_request, reply) => reply.code(204).send(),
   );
 
   anyone.get(

@@ -9,8 +9,11 @@ import {
   dropConnection,
   socketsOf,
 } from './realtime.ts';
+import type {Redis} from './redis.ts';
 
 const SWEEP_MS = SECOND;
+// Time for the adapter's own connections to come back too.
+const REDIS_SETTLE_MS = SECOND;
 const MAX_UNSENT_PACKETS = 500;
 const MAX_EVENTS_A_SWEEP = 500;
 
@@ -44,10 +47,14 @@ const recheckSession = async (
 /** Admits signed-in sockets and keeps each within its limits. */
 export const acceptConnections = (
   context: Context,
+  redis: Redis | undefined,
   onConnection: (socket: MemberSocket) => void,
 ): Stop => {
   const {sessions, log} = context;
   const {io} = context.realtime;
+
+  // Socket.IO's docs advise this: the upgrade request is dead weight from now on.
+  io.engine.on('connection', connection => (connection.request = null));
 
   io.use((socket, next) => {
     const {token} = socket.handshake.auth as {token?: unknown};
@@ -85,11 +92,12 @@ export const acceptConnections = (
       void recheckSession(context, socket);
     }
   });
-  // A commit whose answer was lost with the database was never emitted, and a
-  // sign-out may have gone unheard. Reconnecting puts both right.
-  sessions.events.on('reconnected', () =>
-    io.sockets.sockets.forEach(dropConnection),
-  );
+
+  // An outage loses events: a commit may go unanswered and so unemitted, a
+  // sign-out unheard, a stream entry unread. Reconnecting puts all that right.
+  const dropAll = () => io.sockets.sockets.forEach(dropConnection);
+  sessions.events.on('reconnected', dropAll);
+  redis?.on('ready', () => setTimeout(dropAll, REDIS_SETTLE_MS).unref());
 
   return repeat('the socket sweep', SWEEP_MS, log, () => {
     for (const socket of io.sockets.sockets.values()) {

@@ -1,6 +1,7 @@
 import {type ClientEvents, LIMITS, type ServerEvents} from '@safety/core';
-import type {IncomingMessage} from 'node:http';
+import type {Server as HttpServer, IncomingMessage} from 'node:http';
 import {type DefaultEventsMap, Server, type Socket} from 'socket.io';
+import type {WebSocket} from 'ws';
 
 import type {Account} from '../auth/sessions.ts';
 import {type Redis, createRedisAdapter} from './redis.ts';
@@ -38,10 +39,11 @@ export const ADMINS_ROOM = 'admins';
 const NOBODY: Audience = {emit: () => true};
 
 export const createRealtime = (
+  http: HttpServer,
   redis: Redis | undefined,
   admits: (request: IncomingMessage) => boolean,
 ): Realtime => {
-  const io: Io = new Server({
+  const io: Io = new Server(http, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LIMITS.requestBytes,
@@ -65,7 +67,22 @@ export const socketsOf = (io: Io, userId: string): MemberSocket[] =>
     id => io.sockets.sockets.get(id) ?? [],
   );
 
+const cutOff = (connection: MemberSocket['conn']): void => {
+  const {socket} = connection.transport as unknown as {socket: WebSocket};
+  connection.close(true);
+  // A polite close would hold the buffers of a dead peer for another 30 s.
+  socket.terminate();
+};
+
 /** Unlike `disconnect()`, this makes the client reconnect, and so refetch. */
-export const dropConnection = (socket: MemberSocket): void => {
-  socket.conn.close(true);
+export const dropConnection = ({conn}: MemberSocket): void => cutOff(conn);
+
+/** Clients see a lost connection, and try again until a server answers. */
+export const closeRealtime = async ({io}: Realtime): Promise<void> => {
+  const {clients} = io.engine as unknown as {
+    clients: Record<string, MemberSocket['conn']>;
+  };
+  Object.values(clients).forEach(cutOff);
+  io.engine.close();
+  await io.sockets.adapter.close();
 };

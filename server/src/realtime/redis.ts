@@ -13,6 +13,8 @@ const createRedis = (url: string, shouldReconnect: () => boolean) =>
     url,
     // The adapter reads XREAD replies in their RESP2 shape.
     RESP: 2,
+    // Events wait out an outage in the queue, rather than for 5 s.
+    commandOptions: {timeout: undefined},
     commandsQueueMaxLength: 50_000,
     socket: {reconnectStrategy: () => shouldReconnect() && RECONNECT_MS},
   });
@@ -39,6 +41,10 @@ export const connectRedis = async (
   started = true;
   return redis;
 };
+
+/** Sends what is queued first, unless Redis is away. */
+export const closeRedis = async (redis: Redis): Promise<void> =>
+  redis.isReady ? redis.close() : redis.destroy();
 
 type Publisher = {doPublish: (message: unknown) => Promise<string>};
 

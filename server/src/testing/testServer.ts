@@ -23,7 +23,7 @@ import {createDatabase} from './services.ts';
 
 export type TestServerOptions = Pick<
   ServerOptions,
-  'redisUrl' | 'trustedProxies' | 'providers'
+  'redisUrl' | 'trustedProxies' | 'providers' | 'metrics'
 > & {
   clock?: Clock;
   port?: number;

@@ -1,9 +1,20 @@
-import {trialIdentityRequestSchema, trialIdentitySchema} from '@safety/core';
+import {
+  trialIdentityRequestSchema,
+  trialIdentitySchema,
+  trialReceiptRequestSchema,
+  trialReceiptSchema,
+} from '@safety/core';
 
+import type {Context} from '../context.ts';
 import type {Scopes} from '../http/scopes.ts';
 import type {TrialIssuer} from './issuer.ts';
+import {findReceipt, purchaseTip} from './receipts.ts';
 
-export const addTrialRoutes = ({anyone}: Scopes, issuer: TrialIssuer): void => {
+export const addTrialRoutes = (
+  {anyone, member}: Scopes,
+  context: Context,
+  issuer: TrialIssuer,
+): void => {
   anyone.post(
     '/trial/identity',
     {
@@ -15,5 +26,19 @@ export const addTrialRoutes = ({anyone}: Scopes, issuer: TrialIssuer): void => {
     async ({body}) => ({
       identityToken: await issuer.issue(body.subject, body.nonce),
     }),
+  );
+
+  member.post(
+    '/trial/receipts',
+    {
+      schema: {
+        body: trialReceiptRequestSchema,
+        response: {200: trialReceiptSchema},
+      },
+    },
+    async ({account: {userId}, body}) => {
+      if (body.action === 'purchase') await purchaseTip(context, userId);
+      return {receipt: await findReceipt(context, userId)};
+    },
   );
 };

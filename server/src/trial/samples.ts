@@ -4,6 +4,7 @@ import {setRole} from '../account/profile.ts';
 import {addCommunitySamples} from '../admin/index.ts';
 import {findOrCreateUser} from '../auth/signIn.ts';
 import type {Context} from '../context.ts';
+import {arrangeFamily} from './family.ts';
 import {TRIAL_PROVIDER} from './issuer.ts';
 
 /** The user id of each sample person. */
@@ -35,6 +36,7 @@ export const addSamples = async (context: Context): Promise<void> => {
       findOrCreateUser(store, identity, NAMES[part], context.clock()),
     );
   }
+  await arrangeFamily(context, people);
   await setRole(context, people.admin, 'admin');
   await addCommunitySamples(context, people);
 };

@@ -1,0 +1,119 @@
+import {type AlertRequest, LIMITS, type SentAlert} from '@safety/core';
+
+import type {Context} from '../context.ts';
+import type {Statement} from '../db/database.ts';
+import {Refusal} from '../http/refusal.ts';
+import {withdrawAllClears} from '../notices/send.ts';
+import {settleNotices} from '../notices/settle.ts';
+import {type Change, commitThenEmit} from '../realtime/commitThenEmit.ts';
+import {
+  type LockedPerson,
+  lockCaller,
+  publishStatus,
+  toPersonStatus,
+} from '../status/person.ts';
+import {resolveTappedAt} from '../status/tappedAt.ts';
+import {readReach} from './receipts.ts';
+import {resolveAlertsThrough} from './resolve.ts';
+import {
+  ALERT_COLUMNS,
+  type AlertRow,
+  toAlert,
+  toReceivedAlert,
+} from './wire.ts';
+
+const FIND_SAME_OR_LATEST: Statement = {
+  name: 'find-same-or-latest-alert',
+  text: `
+    select ${ALERT_COLUMNS} from alerts alert where sender_id = $1
+    order by id = $2 desc, created_at desc limit 1`,
+};
+
+const STORE_ALERT: Statement = {
+  name: 'store-alert',
+  text: `
+    with early as (
+      delete from early_resolutions where sender_id = $1 and alert_id = $2
+      returning resolves_through
+    ), alert as (
+      insert into alerts (sender_id, id, region, country_code, region_at, note,
+        tapped_at, created_at, resolved_at)
+      values ($1, $2, $3, $4, $5, $6, $7, $8, (select $8::timestamptz from early))
+      returning *
+    ), receipts as (
+      insert into alert_receipts (sender_id, alert_id, recipient_id)
+      select $1, $2, friend_id from friendships where user_id = $1
+      returning recipient_id
+    )
+    select ${ALERT_COLUMNS},
+      array(select recipient_id from receipts) as "recipientIds",
+      (select resolves_through from early) as "resolvesThrough"
+    from alert`,
+};
+
+type Stored = AlertRow & {recipientIds: string[]; resolvesThrough: Date | null};
+
+const storeAlert = async (
+  {run}: Change,
+  {userId, checkIn}: LockedPerson,
+  request: AlertRequest,
+  now: number,
+): Promise<Stored> => {
+  const [stored] = await run<Stored>(STORE_ALERT, [
+    userId,
+    request.id,
+    checkIn?.region ?? null,
+    checkIn?.countryCode ?? null,
+    checkIn?.startedAt ?? null,
+    request.note || null,
+    new Date(resolveTappedAt(request.tappedAt, now)),
+    new Date(now),
+  ]);
+  return stored!;
+};
+
+export const raiseAlert = (
+  context: Context,
+  userId: string,
+  request: AlertRequest,
+): Promise<SentAlert> =>
+  commitThenEmit(context, async change => {
+    const [sender] = await lockCaller(change, userId);
+    const now = context.clock();
+
+    const [earlier] = await change.run<AlertRow>(FIND_SAME_OR_LATEST, [
+      userId,
+      request.id,
+    ]);
+    if (earlier?.id === request.id) {
+      return {
+        ...toAlert(earlier),
+        ...(await readReach(change, userId, earlier.id)),
+        sender: toPersonStatus(sender, now),
+      };
+    }
+    const waitMs =
+      earlier && earlier.createdAt.getTime() + LIMITS.alertGapMs - now;
+    if (waitMs && waitMs > 0) {
+      const message = 'You sent an alert less than 5 minutes ago';
+      throw new Refusal(429, 'alert_too_soon', message, waitMs);
+    }
+
+    const stored = await storeAlert(change, sender, request, now);
+    const {recipientIds, resolvedAt, resolvesThrough} = stored;
+    change.tell(recipientIds, 'alert:new', toReceivedAlert(stored, sender));
+
+    const alert = resolvedAt
+      ? await resolveAlertsThrough(change, sender, resolvesThrough, now)
+      : toAlert(stored);
+    const status = await publishStatus(change, {userId, alert}, now);
+    if (alert) await withdrawAllClears(change, [userId]);
+    else await settleNotices(change, {...sender, alert}, now, stored.id);
+
+    return {
+      ...toAlert(stored),
+      seenCount: 0,
+      recipientCount: recipientIds.length,
+      sender: status,
+    };
+  });

@@ -1,0 +1,68 @@
+import {isNull} from 'drizzle-orm';
+import {
+  foreignKey,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import {ownerId} from '../account/tables.ts';
+import {instant} from '../db/columns.ts';
+import {friendships} from '../friends/tables.ts';
+
+export const alerts = pgTable(
+  'alerts',
+  {
+    senderId: ownerId(),
+    id: uuid().notNull(),
+    region: text(),
+    countryCode: text(),
+    regionAt: instant(),
+    note: text(),
+    tappedAt: instant().notNull(),
+    createdAt: instant().notNull(),
+    resolvedAt: instant(),
+  },
+  table => [primaryKey({columns: [table.senderId, table.id]})],
+);
+
+export const alertReceipts = pgTable(
+  'alert_receipts',
+  {
+    senderId: uuid().notNull(),
+    alertId: uuid().notNull(),
+    recipientId: uuid().notNull(),
+    acknowledgedAt: instant(),
+    seenAt: instant(),
+  },
+  table => [
+    primaryKey({columns: [table.senderId, table.alertId, table.recipientId]}),
+    index().on(table.recipientId, table.senderId),
+    index().on(table.recipientId).where(isNull(table.acknowledgedAt)),
+    foreignKey({
+      name: 'alert_receipts_alert_fk',
+      columns: [table.senderId, table.alertId],
+      foreignColumns: [alerts.senderId, alerts.id],
+    }).onDelete('cascade'),
+    foreignKey({
+      name: 'alert_receipts_friendship_fk',
+      columns: [table.recipientId, table.senderId],
+      foreignColumns: [friendships.userId, friendships.friendId],
+    }).onDelete('cascade'),
+  ],
+);
+
+/** Alerts that a check-in named before they arrived. */
+export const earlyResolutions = pgTable(
+  'early_resolutions',
+  {
+    senderId: ownerId(),
+    alertId: uuid().notNull(),
+    /** The arrival of the alert that was live then. Later ones stay unresolved. */
+    resolvesThrough: instant(),
+    createdAt: instant().notNull(),
+  },
+  table => [primaryKey({columns: [table.senderId, table.alertId]})],
+);

@@ -1,0 +1,20 @@
+import {checkInRequestSchema, personStatusSchema} from '@safety/core';
+
+import type {Context} from '../context.ts';
+import type {Scopes} from '../http/scopes.ts';
+import {readOwnStatus} from '../status/person.ts';
+import {recordCheckIn} from './checkIn.ts';
+
+export const addCheckInRoutes = ({member}: Scopes, context: Context): void => {
+  const response = {200: personStatusSchema};
+
+  member.post(
+    '/check-ins',
+    {schema: {body: checkInRequestSchema, response}},
+    ({account, body}) => recordCheckIn(context, account.userId, body),
+  );
+
+  member.get('/status', {schema: {response}}, ({account}) =>
+    readOwnStatus(context, account.userId, context.clock()),
+  );
+};

@@ -1,0 +1,108 @@
+import {
+  FRIEND_CODE_ALPHABET,
+  type FriendCode,
+  LIMITS,
+  type PersonStatus,
+  foldFriendCode,
+} from '@safety/core';
+import {and, count, eq, gt, min} from 'drizzle-orm';
+import {randomInt} from 'node:crypto';
+
+import type {Context} from '../context.ts';
+import {Refusal} from '../http/refusal.ts';
+import {describeError} from '../log.ts';
+import {sendNotice} from '../notices/send.ts';
+import {commitThenEmit} from '../realtime/commitThenEmit.ts';
+import {lockCaller} from '../status/person.ts';
+import {linkFriends} from './friendships.ts';
+import {codeAttempts, friendCodes} from './tables.ts';
+
+const UNIQUE_VIOLATION = '23505';
+const CODE_FORM = new RegExp(
+  `^[${FRIEND_CODE_ALPHABET}]{${LIMITS.friendCodeLength}}$`,
+);
+
+const codeInvalid = () =>
+  new Refusal(422, 'code_invalid', 'Code expired or invalid');
+
+const randomCode = (): string =>
+  Array.from(
+    {length: LIMITS.friendCodeLength},
+    () => FRIEND_CODE_ALPHABET[randomInt(FRIEND_CODE_ALPHABET.length)],
+  ).join('');
+
+export const issueCode = async (
+  context: Context,
+  userId: string,
+): Promise<FriendCode> => {
+  const code = randomCode();
+  const expiresAt = new Date(context.clock() + LIMITS.friendCodeLifetimeMs);
+  try {
+    await context.db
+      .insert(friendCodes)
+      .values({userId, code, expiresAt})
+      .onConflictDoUpdate({target: friendCodes.userId, set: {code, expiresAt}});
+  } catch (error) {
+    if (describeError(error).code !== UNIQUE_VIOLATION) throw error;
+    return issueCode(context, userId);
+  }
+  return {code, expiresAt: expiresAt.toISOString()};
+};
+
+/** In a commit of its own, so that a refused code counts too. */
+const spendAttempt = (context: Context, userId: string): Promise<void> =>
+  context.transaction(async store => {
+    await lockCaller(store, userId);
+    const now = context.clock();
+    const windowStart = now - LIMITS.codeAttemptWindowMs;
+    const [recent] = await store.db
+      .select({count: count(), oldest: min(codeAttempts.attemptedAt)})
+      .from(codeAttempts)
+      .where(
+        and(
+          eq(codeAttempts.userId, userId),
+          gt(codeAttempts.attemptedAt, new Date(windowStart)),
+        ),
+      );
+    if (recent?.oldest && recent.count >= LIMITS.codeAttempts) {
+      throw new Refusal(
+        429,
+        'too_many_attempts',
+        `You can try ${LIMITS.codeAttempts} codes an hour`,
+        recent.oldest.getTime() - windowStart,
+      );
+    }
+    await store.db
+      .insert(codeAttempts)
+      .values({userId, attemptedAt: new Date(now)});
+  });
+
+export const redeemCode = async (
+  context: Context,
+  userId: string,
+  typed: string,
+): Promise<PersonStatus> => {
+  await spendAttempt(context, userId);
+  const code = foldFriendCode(typed);
+  if (!CODE_FORM.test(code)) throw codeInvalid();
+
+  const now = context.clock();
+  const [live] = await context.db
+    .select({ownerId: friendCodes.userId})
+    .from(friendCodes)
+    .where(
+      and(eq(friendCodes.code, code), gt(friendCodes.expiresAt, new Date(now))),
+    );
+  if (!live) throw codeInvalid();
+  if (live.ownerId === userId) {
+    throw new Refusal(422, 'own_code', "That's your code");
+  }
+
+  return commitThenEmit(context, async change => {
+    const [joiner, owner] = await lockCaller(change, userId, live.ownerId);
+    if (!owner) throw codeInvalid();
+    const friend = await linkFriends(change, joiner, owner, now);
+    await sendNotice(change, [owner.userId], 'friend_joined', joiner, now);
+    return friend;
+  });
+};

@@ -1,0 +1,98 @@
+import {LIMITS} from '@safety/core';
+
+import type {Context} from '../context.ts';
+import {PING, type Statement} from '../db/database.ts';
+import {type Change, commitThenEmit} from '../realtime/commitThenEmit.ts';
+import {type Stop, repeat} from '../repeat.ts';
+import {LOCKED_PERSON_COLUMNS, type LockedPerson} from '../status/person.ts';
+import {planNotice} from './plan.ts';
+import {sendNotices, withdrawAllClears} from './send.ts';
+import {settleNotices} from './settle.ts';
+
+// Polled, since another server or a jump of the clock can bring a deadline on.
+const POLL_MS = 200;
+const BATCH_SIZE = 200;
+
+const ANY_DUE: Statement = {
+  name: 'any-deadline-due',
+  text: 'select 1 from profiles where notice_due_at <= $1 order by notice_due_at limit 1',
+};
+
+const CLAIM_DUE: Statement = {
+  name: 'claim-due-deadlines',
+  text: `
+    select ${LOCKED_PERSON_COLUMNS} from profiles person
+    where notice_due_at <= $1
+    order by notice_due_at limit ${BATCH_SIZE}
+    for no key update skip locked`,
+};
+
+const MARK_REPORTED: Statement = {
+  name: 'mark-reported-overdue',
+  text: `
+    update profiles person set reported_overdue = true, notice_due_at = null
+    where id = any($1::uuid[])
+    returning id as "userId", display_name as "displayName",
+      array(select friend_id from friendships where user_id = person.id) as "friendIds"`,
+};
+
+type Reported = {userId: string; displayName: string; friendIds: string[]};
+
+const reportOverdue = async (
+  change: Change,
+  userIds: string[],
+  now: number,
+) => {
+  const reported = await change.run<Reported>(MARK_REPORTED, [userIds]);
+  await withdrawAllClears(change, userIds);
+  await sendNotices(
+    change,
+    reported.map(about => ({
+      kind: 'overdue',
+      about,
+      recipientIds: about.friendIds,
+    })),
+    now,
+  );
+};
+
+/** Deals with one batch of due deadlines, and returns how many that was. */
+export const meetDeadlines = (context: Context): Promise<number> =>
+  commitThenEmit(context, async change => {
+    const now = context.clock();
+    const due = await change.run<LockedPerson>(CLAIM_DUE, [new Date(now)]);
+    const overdueIds = [];
+    for (const person of due) {
+      if (planNotice(person, now).send === 'overdue') {
+        overdueIds.push(person.userId);
+      } else {
+        await settleNotices(change, person, now);
+      }
+    }
+    if (overdueIds.length > 0) await reportOverdue(change, overdueIds, now);
+    return due.length;
+  });
+
+export const watchDeadlines = (context: Context): Stop => {
+  const {clock, run, sessions, log} = context;
+  // Infinity while the database is lost: the quiet minute starts once it is back.
+  let quietUntil = clock() + LIMITS.noticeWarmUpMs;
+  sessions.events.on('disconnected', () => (quietUntil = Infinity));
+
+  return repeat('the deadline worker', POLL_MS, log, async () => {
+    try {
+      if (quietUntil === Infinity) {
+        await run(PING);
+        quietUntil = clock() + LIMITS.noticeWarmUpMs;
+      }
+      const due = await run(ANY_DUE, [new Date(clock())]);
+      let more = due.length > 0;
+      while (more && clock() >= quietUntil) {
+        more = (await meetDeadlines(context)) === BATCH_SIZE;
+      }
+    } catch (error) {
+      quietUntil = Infinity;
+      throw error;
+    }
+  });
+};

@@ -1,0 +1,76 @@
+import {LIMITS, type Notice} from '@safety/core';
+
+import type {Context} from '../context.ts';
+import type {Statement} from '../db/database.ts';
+import type {Pending} from '../realtime/redelivery.ts';
+
+type NoticeRow = Omit<Notice, 'createdAt' | 'acknowledgedAt'> & {
+  recipientId: string;
+  createdAt: Date;
+  acknowledgedAt: Date | null;
+};
+
+// A check-in supersedes the nudges before it and any "overdue" about its maker.
+// That is judged here, so that the check-in itself stays a single statement.
+const selectCurrent = (condition: string): string => `
+  select notice.id, kind, about_user_id as "aboutUserId",
+    about.display_name as "aboutName", clears_id as "clearsId",
+    notice.created_at as "createdAt", acknowledged_at as "acknowledgedAt",
+    recipient_id as "recipientId"
+  from notices notice
+  join profiles about on about.id = about_user_id
+  where ${condition}
+    and notice.created_at > $2::timestamptz - interval '${LIMITS.noticeLifetimeMs} ms'
+    and case kind
+      when 'overdue' then (about.check_in ->> 'expiresAt')::timestamptz <= $2
+      when 'nudge' then not exists (
+        select from profiles asked
+        where asked.id = recipient_id
+          and (asked.check_in ->> 'id')::uuid is distinct from check_in_id
+          and (asked.check_in ->> 'startedAt')::timestamptz >= notice.created_at)
+      else true
+    end
+  order by notice.created_at desc`;
+
+const LIST_NOTICES: Statement = {
+  name: 'list-notices',
+  text: selectCurrent('recipient_id = $1'),
+};
+
+const LIST_UNACKNOWLEDGED: Statement = {
+  name: 'list-unacknowledged-notices',
+  text: selectCurrent(
+    'recipient_id = any($1::uuid[]) and acknowledged_at is null',
+  ),
+};
+
+export const ACKNOWLEDGE_NOTICES: Statement = {
+  name: 'acknowledge-notices',
+  text: `
+    update notices set acknowledged_at = $3
+    from unnest($1::uuid[], $2::uuid[]) as ack (user_id, id)
+    where (recipient_id, notices.id) = (ack.user_id, ack.id)
+      and acknowledged_at is null`,
+};
+
+const toNotice = ({recipientId: _recipientId, ...row}: NoticeRow): Notice => ({
+  ...row,
+  createdAt: row.createdAt.toISOString(),
+  acknowledgedAt: row.acknowledgedAt?.toISOString() ?? null,
+});
+
+export const listNotices = async (
+  {run, clock}: Context,
+  userId: string,
+): Promise<Notice[]> =>
+  (await run<NoticeRow>(LIST_NOTICES, [userId, new Date(clock())])).map(
+    toNotice,
+  );
+
+export const listUnacknowledgedNotices = async (
+  {run, clock}: Context,
+  userIds: string[],
+): Promise<Pending<Notice>[]> =>
+  (await run<NoticeRow>(LIST_UNACKNOWLEDGED, [userIds, new Date(clock())])).map(
+    row => ({recipientId: row.recipientId, payload: toNotice(row)}),
+  );

@@ -1,0 +1,38 @@
+import type {Notice} from '@safety/core';
+import {
+  foreignKey,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import {instant} from '../db/columns.ts';
+import {friendships} from '../friends/tables.ts';
+
+/** A notice replaces the last of its kind between the same two people. */
+export const notices = pgTable(
+  'notices',
+  {
+    recipientId: uuid().notNull(),
+    aboutUserId: uuid().notNull(),
+    kind: text().$type<Notice['kind']>().notNull(),
+    /** Shared by all who were told the same thing, so one emit serves them. */
+    id: uuid().notNull(),
+    clearsId: uuid(),
+    /** For a nudge, the recipient's check-in at the time. */
+    checkInId: uuid(),
+    createdAt: instant().notNull(),
+    acknowledgedAt: instant(),
+  },
+  table => [
+    primaryKey({columns: [table.recipientId, table.aboutUserId, table.kind]}),
+    index().on(table.aboutUserId),
+    foreignKey({
+      name: 'notices_friendship_fk',
+      columns: [table.recipientId, table.aboutUserId],
+      foreignColumns: [friendships.userId, friendships.friendId],
+    }).onDelete('cascade'),
+  ],
+);

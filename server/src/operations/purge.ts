@@ -1,0 +1,48 @@
+import {DAY, LIMITS, MINUTE} from '@safety/core';
+
+import type {Context} from '../context.ts';
+import {type Stop, repeat} from '../repeat.ts';
+
+/** How long ids are kept to know a repeat, and resolved alerts to look back on. */
+export const RETENTION_MS = 30 * DAY;
+
+const PURGE_MS = 10 * MINUTE;
+const BATCH_SIZE = 5000;
+
+const RULES = [
+  {table: 'nonces', old: 'expires_at < $1', keepMs: 0},
+  {table: 'friend_codes', old: 'expires_at < $1', keepMs: 0},
+  {
+    table: 'code_attempts',
+    old: 'attempted_at < $1',
+    keepMs: LIMITS.codeAttemptWindowMs,
+  },
+  // An overdue notice stays as the record of who is owed the all-clear.
+  {
+    table: 'notices',
+    old: `created_at < $1 and kind <> 'overdue'`,
+    keepMs: LIMITS.noticeLifetimeMs,
+  },
+  {table: 'check_in_ids', old: 'received_at < $1', keepMs: RETENTION_MS},
+  {table: 'early_resolutions', old: 'created_at < $1', keepMs: RETENTION_MS},
+  {table: 'alerts', old: 'resolved_at < $1', keepMs: RETENTION_MS},
+];
+
+/** In small commits that skip locked rows, so any number of servers may run it. */
+export const purgeOldRows = async ({run, clock}: Context): Promise<void> => {
+  for (const {table, old, keepMs} of RULES) {
+    const statement = {
+      name: `purge-${table}`,
+      text: `
+        delete from ${table} where ctid = any(array(
+          select ctid from ${table} where ${old}
+          limit ${BATCH_SIZE} for update skip locked))
+        returning 1`,
+    };
+    const before = new Date(clock() - keepMs);
+    while ((await run(statement, [before])).length === BATCH_SIZE);
+  }
+};
+
+export const purgeOnSchedule = (context: Context): Stop =>
+  repeat('the purge', PURGE_MS, context.log, () => purgeOldRows(context));

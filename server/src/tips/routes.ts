@@ -1,0 +1,39 @@
+import {profileSchema, tipRequestSchema} from '@safety/core';
+import {eq} from 'drizzle-orm';
+
+import {readProfile} from '../account/profile.ts';
+import {profiles} from '../account/tables.ts';
+import type {Context} from '../context.ts';
+import {Refusal} from '../http/refusal.ts';
+import type {Scopes} from '../http/scopes.ts';
+
+/** Whether the receipt is of a completed tip, bought by this very account. */
+export type ReceiptVerifier = (
+  receipt: string,
+  userId: string,
+) => Promise<boolean>;
+
+export const addTipRoutes = (
+  {member}: Scopes,
+  context: Context,
+  verifyReceipt: ReceiptVerifier | undefined,
+): void => {
+  member.post(
+    '/tips',
+    {schema: {body: tipRequestSchema, response: {200: profileSchema}}},
+    async ({account: {userId}, body}) => {
+      if (!verifyReceipt) {
+        throw new Refusal(404, 'tips_unavailable', 'This server takes no tips');
+      }
+      if (!(await verifyReceipt(body.receipt, userId))) {
+        const message = 'This is not a receipt for a tip from this account';
+        throw new Refusal(422, 'receipt_invalid', message);
+      }
+      await context.db
+        .update(profiles)
+        .set({adFree: true})
+        .where(eq(profiles.id, userId));
+      return readProfile(context, userId);
+    },
+  );
+};

@@ -1,0 +1,110 @@
+import {
+  type CheckInRequest,
+  MINUTE,
+  STATUSES,
+  type Status,
+  toIsoTime,
+} from '@safety/core';
+import {eq} from 'drizzle-orm';
+
+import {profiles} from '../account/tables.ts';
+import {raiseAlert} from '../alerts/raise.ts';
+import {alerts} from '../alerts/tables.ts';
+import {recordCheckIn} from '../check-ins/checkIn.ts';
+import type {Context} from '../context.ts';
+import {linkFriends} from '../friends/friendships.ts';
+import {Refusal} from '../http/refusal.ts';
+import {notices} from '../notices/tables.ts';
+import {commitThenEmit} from '../realtime/commitThenEmit.ts';
+import {lockCaller, publishStatus, readOwnStatus} from '../status/person.ts';
+
+type SampleCheckIn = Omit<CheckInRequest, 'id' | 'countryCode'> & {
+  minutesAgo: number;
+};
+
+const CHECK_INS: Record<Status, SampleCheckIn | null> = {
+  safe: {
+    mode: 'active',
+    durationMinutes: 360,
+    region: 'Manama',
+    minutesAgo: 42,
+  },
+  sleeping: {
+    mode: 'sleep',
+    durationMinutes: 480,
+    region: 'Muharraq',
+    minutesAgo: 95,
+  },
+  overdue: {
+    mode: 'active',
+    durationMinutes: 180,
+    region: 'Riffa',
+    reason: 'low_battery',
+    minutesAgo: 205,
+  },
+  alert: {
+    mode: 'active',
+    durationMinutes: 180,
+    region: 'Sitra',
+    minutesAgo: 20,
+  },
+  unknown: null,
+};
+
+const forgetHistory = (context: Context, userId: string): Promise<void> =>
+  commitThenEmit(context, async change => {
+    await change.db
+      .update(profiles)
+      .set({checkIn: null, noticeDueAt: null, reportedOverdue: false})
+      .where(eq(profiles.id, userId));
+    await change.db.delete(alerts).where(eq(alerts.senderId, userId));
+    await change.db.delete(notices).where(eq(notices.aboutUserId, userId));
+    await publishStatus(change, {userId, alert: null}, context.clock());
+  });
+
+const putInStatus = async (
+  context: Context,
+  userId: string,
+  wanted: Status,
+) => {
+  const now = context.clock();
+  if ((await readOwnStatus(context, userId, now)).status === wanted) return;
+  await forgetHistory(context, userId);
+
+  const sample = CHECK_INS[wanted];
+  if (sample) {
+    await recordCheckIn(context, userId, {
+      ...sample,
+      id: crypto.randomUUID(),
+      countryCode: 'BH',
+      tappedAt: toIsoTime(now - sample.minutesAgo * MINUTE),
+    });
+  }
+  if (wanted === 'alert') {
+    await raiseAlert(context, userId, {
+      id: crypto.randomUUID(),
+      note: 'This is a sample alert. Nobody is in danger.',
+    });
+  }
+};
+
+const linkUnlessRefused = (context: Context, userId: string, otherId: string) =>
+  commitThenEmit(context, async change => {
+    const [person, other] = await lockCaller(change, userId, otherId);
+    if (other) await linkFriends(change, person, other, context.clock());
+  }).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+  });
+
+/** Links these people to each other, and puts each in their status. */
+export const arrangeFamily = async (
+  context: Context,
+  family: Record<Status, string>,
+): Promise<void> => {
+  for (const [index, status] of STATUSES.entries()) {
+    for (const other of STATUSES.slice(index + 1)) {
+      await linkUnlessRefused(context, family[status], family[other]);
+    }
+    await putInStatus(context, family[status], status);
+  }
+};

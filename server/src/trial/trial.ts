@@ -1,0 +1,40 @@
+import type {Capabilities} from '@safety/core';
+
+import type {IdentityProvider} from '../auth/identity.ts';
+import type {Context} from '../context.ts';
+import type {Scopes} from '../http/scopes.ts';
+import type {ReceiptVerifier} from '../tips/routes.ts';
+import {createTrialIssuer} from './issuer.ts';
+import {findReceipt} from './receipts.ts';
+import {addTrialRoutes} from './routes.ts';
+import {SAMPLE_SIGN_INS} from './samples.ts';
+
+export type TrialOptions = {
+  samples: boolean;
+  /** Answer any `Host`, so that a phone on the same network can connect. */
+  lan?: boolean;
+  /** The folder of the app's web export, to serve at `/`. */
+  webRoot?: string;
+};
+
+/** What a trial has in place of Apple, Google and the stores. */
+export type StandIns = {
+  provider: IdentityProvider;
+  verifyReceipt: ReceiptVerifier;
+  capabilities: Capabilities['trial'];
+};
+
+export const addStandIns = async (
+  scopes: Scopes,
+  context: Context,
+  {samples}: TrialOptions,
+): Promise<StandIns> => {
+  const issuer = await createTrialIssuer(context);
+  addTrialRoutes(scopes, context, issuer);
+  return {
+    provider: issuer.provider,
+    verifyReceipt: async (receipt, userId) =>
+      receipt === (await findReceipt(context, userId)),
+    capabilities: {samples: samples ? SAMPLE_SIGN_INS : []},
+  };
+};
