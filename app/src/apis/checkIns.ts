@@ -1,0 +1,16 @@
+import {
+  type CheckInRequest,
+  type PersonStatus,
+  personStatusSchema,
+} from '@safety/core';
+
+import type {Http} from './client';
+
+export const getStatus = (http: Http): Promise<PersonStatus> =>
+  http({method: 'GET', path: '/status', reply: personStatusSchema});
+
+export const postCheckIn = (
+  http: Http,
+  body: CheckInRequest,
+): Promise<PersonStatus> =>
+  http({method: 'POST', path: '/check-ins', body, reply: personStatusSchema});

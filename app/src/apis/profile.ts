@@ -1,0 +1,15 @@
+import {type Profile, type ProfileChanges, profileSchema} from '@safety/core';
+
+import type {Http} from './client';
+
+export const getProfile = (http: Http): Promise<Profile> =>
+  http({method: 'GET', path: '/profile', reply: profileSchema});
+
+export const putProfile = (
+  http: Http,
+  body: ProfileChanges,
+): Promise<Profile> =>
+  http({method: 'PUT', path: '/profile', body, reply: profileSchema});
+
+export const deleteAccount = (http: Http): Promise<void> =>
+  http({method: 'DELETE', path: '/account'});

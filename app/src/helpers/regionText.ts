@@ -1,0 +1,25 @@
+import {ELSEWHERE} from '@safety/core';
+import {currentLanguage, i18n} from 'src/i18n';
+
+import {cityName, countryName} from './cities';
+
+export const HOME_COUNTRY = 'BH';
+
+type Place = {region: string | null; countryCode: string | null};
+
+/** The country is left out for Bahrain, unless asked for. */
+export const regionText = (
+  {region, countryCode}: Place,
+  {withCountry = false} = {},
+): string => {
+  if (!region || !countryCode) return i18n.t('region.notShared');
+  const language = currentLanguage();
+  const country = () => countryName(countryCode, language);
+  if (region === ELSEWHERE) {
+    return i18n.t('region.elsewhere', {country: country()});
+  }
+  const city = cityName({region, countryCode}, language);
+  return withCountry || countryCode !== HOME_COUNTRY
+    ? i18n.t('region.cityAndCountry', {city, country: country()})
+    : city;
+};

@@ -1,0 +1,83 @@
+import {type CheckIn, DAY, HOUR, MINUTE, SECOND} from '@safety/core';
+import {currentLanguage, i18n} from 'src/i18n';
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+// A formatter is slow to make and keeps the zone it was made in.
+const format = (
+  at: number,
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+) => {
+  const zone = new Date(at).getTimezoneOffset();
+  const key = [locale, zone, ...Object.keys(options)].join();
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  formatters.set(key, formatter);
+  return formatter.format(at);
+};
+
+/** "07:00", in the viewer's zone. */
+export const clockText = (at: number): string =>
+  format(at, 'en-GB', {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'});
+
+const midnightBefore = (at: number) => new Date(at).setHours(0, 0, 0, 0);
+
+/** "today", "tomorrow", "yesterday" or the date. */
+export const dayText = (at: number, now: number): string => {
+  const days = Math.round((midnightBefore(at) - midnightBefore(now)) / DAY);
+  if (days === 0) return i18n.t('time.today');
+  if (days === 1) return i18n.t('time.tomorrow');
+  if (days === -1) return i18n.t('time.yesterday');
+  const locale = currentLanguage() === 'ar' ? 'ar-u-nu-latn' : 'en-GB';
+  return format(at, locale, {day: 'numeric', month: 'short'});
+};
+
+/** "17:20", or with its day when that is not today. */
+export const momentText = (at: number, now: number): string =>
+  midnightBefore(at) === midnightBefore(now)
+    ? clockText(at)
+    : i18n.t('time.onDay', {time: clockText(at), day: dayText(at, now)});
+
+/** A length of time in its largest whole unit: "22 min". */
+export const spanText = (ms: number): string => {
+  if (ms < MINUTE) return i18n.t('time.underMinute');
+  if (ms < HOUR)
+    return i18n.t('time.minutes', {count: Math.floor(ms / MINUTE)});
+  if (ms < 2 * DAY) return i18n.t('time.hours', {count: Math.floor(ms / HOUR)});
+  return i18n.t('time.days', {count: Math.floor(ms / DAY)});
+};
+
+export const agoText = (at: number, now: number): string =>
+  now - at < MINUTE
+    ? i18n.t('time.justNow')
+    : i18n.t('time.ago', {span: spanText(now - at)});
+
+/** A chosen length, exactly: "8 h 30 min". */
+export const durationText = (totalMinutes: number): string => {
+  const hours = i18n.t('time.hourCount', {
+    count: Math.floor(totalMinutes / 60),
+  });
+  const minutes = i18n.t('time.minutes', {count: totalMinutes % 60});
+  if (totalMinutes < 60) return minutes;
+  return totalMinutes % 60 ? i18n.t('time.both', {hours, minutes}) : hours;
+};
+
+/** A wait, rounded up so that trying again after it succeeds. */
+export const waitText = (ms: number): string =>
+  i18n.t('time.minutes', {count: Math.max(1, Math.ceil(ms / MINUTE))});
+
+/** "2:41:07". Rounds up, never exceeds the duration and never reads zero. */
+export const countdownText = (
+  {startedAt, expiresAt}: Pick<CheckIn, 'startedAt' | 'expiresAt'>,
+  now: number,
+): string => {
+  const left = Date.parse(expiresAt) - Math.max(now, Date.parse(startedAt));
+  const seconds = Math.max(1, Math.ceil(left / SECOND));
+  const twoDigits = (value: number) => String(value % 60).padStart(2, '0');
+  return [
+    Math.floor(seconds / 3600),
+    twoDigits(Math.floor(seconds / 60)),
+    twoDigits(seconds),
+  ].join(':');
+};

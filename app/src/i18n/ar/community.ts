@@ -1,0 +1,3 @@
+export const community = {};
+
+export const communityErrors = {};

@@ -1,0 +1,38 @@
+export const alerts = {
+  emergency: {
+    button: 'Emergency',
+    hold: 'Hold for 1 second',
+    keepHolding: 'Keep holding',
+    title: 'Send an emergency alert?',
+    help_one: 'It goes to your friend, not to the emergency services.',
+    help_other:
+      'It goes to your {{count}} friends, not to the emergency services.',
+    helpUncounted: 'It goes to your friends, not to the emergency services.',
+    noFriends: 'You have no friends here yet, so nobody would get this alert.',
+    region: 'From your last check-in, {{ago}}',
+    note: 'Note (optional)',
+    send: 'Send alert',
+    sms: 'Send an SMS',
+    smsBody: 'Emergency: I need help.',
+    smsRegion: 'Last check-in: {{region}}.',
+    sending: 'Sending your alert',
+    queued: 'Alert will send when online',
+    held: 'One alert every 5 minutes: this one will send in {{wait}}',
+    refused: 'This alert was not sent. {{reason}}',
+    retryIn: 'You can send another in {{wait}}.',
+    sent: 'Alert sent',
+    seenBy: 'Alert sent · seen by {{seen}} of {{total}}',
+    reachedNobody:
+      'Your alert has reached nobody: you have no friends here yet.',
+    howToEnd: 'Check in to end it.',
+  },
+  alert: {
+    title: 'Emergency alert',
+    position: '1 of {{total}}',
+    resolved: 'Ended: they checked in at {{time}}',
+    regionAge: 'at their last check-in, {{ago}}',
+    delayed: 'Delayed: it reached the server at {{time}}',
+    call: 'Call',
+    markSeen: 'Mark seen',
+  },
+};

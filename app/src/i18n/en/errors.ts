@@ -1,0 +1,26 @@
+export const errors = {
+  unexpected: 'Something went wrong. Try again.',
+  unreachable: 'Cannot reach the server. Check your connection and try again.',
+  unavailable: 'The server is having trouble. Try again in a moment.',
+  invalid_request: 'The server could not accept this.',
+  too_large: 'This is too long to send.',
+  unauthorized: 'Sign in again.',
+  forbidden: 'Only an admin can do this.',
+  not_found: 'This no longer exists.',
+  rate_limited: 'Too many requests. Try again in {{wait}}.',
+  identity_invalid: 'The sign-in could not be verified. Try again.',
+  name_required: 'Choose a display name.',
+  code_invalid: 'Code expired or invalid',
+  own_code: "That's your code",
+  already_connected: 'Already connected',
+  friend_limit:
+    'One of you already has 50 friends, which is the limit. Remove one first.',
+  too_many_attempts:
+    'You can try 10 codes an hour. Try again in {{wait}}, or let your friend enter your code.',
+  nudge_too_soon: 'You have already asked. You can ask again in {{wait}}.',
+  alert_too_soon: 'Only one alert can be sent every 5 minutes.',
+  receipt_invalid: 'The tip could not be verified. Nothing has changed.',
+  tips_unavailable: 'This server does not take tips.',
+  clock_moved:
+    "Your phone's clock changed while it was waiting. Check in again.",
+};

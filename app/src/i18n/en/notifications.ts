@@ -1,0 +1,54 @@
+export const notifications = {
+  channels: {
+    alerts: 'Emergency alerts',
+    breaking: 'Breaking news',
+    reminders: 'Check-in reminders',
+    notices: 'Friends and news',
+    quiet: 'While you sleep',
+    timer: 'Lock-screen timer',
+    connection: 'Background connection',
+  },
+  notifications: {
+    lead: {
+      title: 'Time to check in',
+      body: 'Your check-in is due at {{time}}.',
+    },
+    due: {
+      title: 'Check in now',
+      body: 'Your check-in was due at {{time}}. Friends see you as overdue.',
+    },
+    alert: 'Emergency alert from {{name}}',
+    alertEnded: '{{name}} raised an alert, and has since ended it',
+    overdue: {
+      title: '{{name}} is overdue',
+      body: 'Their timer ran out and no new check-in has arrived.',
+    },
+    all_clear: {
+      title: 'All clear: {{name}}',
+      body: 'They have checked in again.',
+    },
+    nudge: {
+      title: '{{name}} asks you to check in',
+      body: 'Tap to say that you are safe.',
+    },
+    friend_joined: {
+      title: '{{name}} used your code',
+      body: 'You now see each other’s status.',
+    },
+    connection: {
+      title: 'Listening for alerts',
+      body: 'Friends’ alerts can ring while this phone is online.',
+    },
+    signedOut: {
+      title: 'You were signed out',
+      body: 'Sign in again to get alerts and reminders.',
+    },
+    test: {title: 'Test reminder', body: 'Reminders reach this phone.'},
+  },
+  lockScreen: {
+    unsent: '{{status}} · not sent yet',
+    detail: 'Check in by {{time}}',
+    expired: 'Check-in was due {{time}}',
+    paused: 'Check-in due {{time}}',
+  },
+};

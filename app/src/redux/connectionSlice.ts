@@ -1,0 +1,64 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+import type {Permission} from 'src/services/types';
+
+import type {SliceEntry} from './persistence';
+import type {AppState} from './store';
+
+type ConnectionState = {
+  /** What the phone claims. */
+  isOnline: boolean;
+  isSocketUp: boolean;
+  /** Counts the gaps in which events may have been missed. */
+  gaps: number;
+  /** How many of them the last fetched list of friends covers. */
+  coveredGaps: number;
+  notifications: Permission | null;
+};
+
+const initialState: ConnectionState = {
+  isOnline: true,
+  isSocketUp: false,
+  gaps: 1,
+  coveredGaps: 0,
+  notifications: null,
+};
+
+const slice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    networkChanged(state, {payload}: PayloadAction<boolean>) {
+      state.isOnline = payload;
+    },
+    socketChanged(state, {payload}: PayloadAction<boolean>) {
+      state.isSocketUp = payload;
+      state.gaps++;
+    },
+    gapSuspected(state) {
+      state.gaps++;
+    },
+    gapsCovered(state, {payload}: PayloadAction<number>) {
+      state.coveredGaps = payload;
+    },
+    notificationPermissionRead(state, {payload}: PayloadAction<Permission>) {
+      state.notifications = payload;
+    },
+  },
+});
+
+export const {
+  networkChanged,
+  socketChanged,
+  gapSuspected,
+  gapsCovered,
+  notificationPermissionRead,
+} = slice.actions;
+
+export const connectionEntry: SliceEntry<ConnectionState> = {
+  reducer: slice.reducer,
+  keep: 'memory',
+};
+
+/** Connected, and caught up since the last gap. */
+export const selectIsLive = ({connection}: AppState): boolean =>
+  connection.isSocketUp && connection.coveredGaps === connection.gaps;

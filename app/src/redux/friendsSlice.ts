@@ -1,0 +1,77 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+import {
+  type FriendList,
+  type FriendRemoval,
+  type PersonStatus,
+  personStatusSchema,
+} from '@safety/core';
+import {z} from 'zod';
+
+import type {SliceEntry} from './persistence';
+
+const schema = z.object({
+  byId: z.record(z.string(), personStatusSchema),
+  listVersion: z.number(),
+  /** The list version at each removal, so that a slow reply cannot undo it. */
+  removedAt: z.record(z.string(), z.number()),
+  fetchedAt: z.number().nullable(),
+});
+type FriendsState = z.infer<typeof schema>;
+
+const initialState: FriendsState = {
+  byId: {},
+  listVersion: -1,
+  removedAt: {},
+  fetchedAt: null,
+};
+
+const updateIfNewer = (state: FriendsState, person: PersonStatus) => {
+  const held = state.byId[person.userId];
+  if (held && person.version > held.version) state.byId[person.userId] = person;
+};
+
+const slice = createSlice({
+  name: 'friends',
+  initialState,
+  reducers: {
+    /** Only a fetched list adds people, since only it carries a list version. */
+    friendsFetched(
+      state,
+      {payload}: PayloadAction<FriendList & {fetchedAt: number}>,
+    ) {
+      const {friends, version, fetchedAt} = payload;
+      state.fetchedAt = fetchedAt;
+      for (const person of friends) updateIfNewer(state, person);
+      if (version < state.listVersion) return;
+
+      state.listVersion = version;
+      const listed = new Set(friends.map(person => person.userId));
+      for (const userId of Object.keys(state.byId)) {
+        if (!listed.has(userId)) delete state.byId[userId];
+      }
+      for (const person of friends) {
+        if ((state.removedAt[person.userId] ?? -1) > version) continue;
+        delete state.removedAt[person.userId];
+        state.byId[person.userId] ??= person;
+      }
+    },
+    friendStatusesReceived(state, {payload}: PayloadAction<PersonStatus[]>) {
+      for (const person of payload) updateIfNewer(state, person);
+    },
+    friendRemoved(state, {payload}: PayloadAction<FriendRemoval>) {
+      const {userId, version} = payload;
+      if (version <= state.listVersion) return;
+      delete state.byId[userId];
+      state.removedAt[userId] = Math.max(version, state.removedAt[userId] ?? 0);
+    },
+  },
+});
+
+export const {friendsFetched, friendStatusesReceived, friendRemoved} =
+  slice.actions;
+
+export const friendsEntry: SliceEntry<FriendsState> = {
+  reducer: slice.reducer,
+  keep: 'cache',
+  schema,
+};

@@ -1,0 +1,56 @@
+import type {KeyValueStorage} from 'src/services/types';
+
+import {alertsEntry} from './alertsSlice';
+import {communityEntries} from './community';
+import {connectionEntry} from './connectionSlice';
+import {friendsEntry} from './friendsSlice';
+import {kitEntries} from './kit';
+import {meEntry} from './meSlice';
+import {nicknamesEntry} from './nicknamesSlice';
+import {outboxEntry} from './outboxSlice';
+import {
+  type PersistedStore,
+  type StateOf,
+  createPersistedStore,
+} from './persistence';
+import {rungEntry} from './rungSlice';
+import {settingsEntry} from './settingsSlice';
+
+const entries = {
+  me: meEntry,
+  outbox: outboxEntry,
+  friends: friendsEntry,
+  nicknames: nicknamesEntry,
+  alerts: alertsEntry,
+  rung: rungEntry,
+  settings: settingsEntry,
+  connection: connectionEntry,
+  ...communityEntries,
+  ...kitEntries,
+};
+
+export type AppState = StateOf<typeof entries>;
+export type AppStore = PersistedStore<AppState>;
+
+const keyPrefixOf = (accountId: string) => `account:${accountId}:`;
+
+/** One store an account, so that nothing of one can reach the next. */
+export const createAccountStore = (
+  storage: KeyValueStorage,
+  accountId: string,
+): AppStore => createPersistedStore(entries, storage, keyPrefixOf(accountId));
+
+export const ALL_SLICES = Object.keys(entries) as (keyof AppState)[];
+export const CACHE_SLICES = ALL_SLICES.filter(
+  name => entries[name].keep === 'cache',
+);
+
+export const eraseSlices = async (
+  storage: KeyValueStorage,
+  accountId: string,
+  slices: (keyof AppState)[],
+): Promise<void> => {
+  await Promise.all(
+    slices.map(name => storage.removeItem(keyPrefixOf(accountId) + name)),
+  );
+};

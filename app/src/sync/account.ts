@@ -1,0 +1,101 @@
+import {type Credentials, createHttp} from 'src/apis/client';
+import {
+  gapSuspected,
+  networkChanged,
+  socketChanged,
+} from 'src/redux/connectionSlice';
+import type {AppStore} from 'src/redux/store';
+import {createLocalPushGateway} from 'src/services/pushGateway';
+import type {Services} from 'src/services/types';
+import {createConnection} from 'src/socket/connection';
+
+import type {Clock} from './clock';
+import {syncCommunity} from './community';
+import {syncInbox} from './inbox';
+import {type Outbox, startOutbox} from './outbox';
+import {syncPeople} from './people';
+import {type Scope, createLifetime} from './scope';
+import {syncSystem} from './system';
+
+export type Account = Scope & {
+  outbox: Outbox;
+  refetchFriends(): Promise<void>;
+  /** Reconnects if need be, sends what is queued and refetches everything. */
+  retryNow(): Promise<unknown>;
+  /** Resolves once nothing of this account can reach the system any more. */
+  stop(): Promise<void>;
+};
+
+type AccountParts = {
+  accountId: string;
+  store: AppStore;
+  services: Services;
+  clock: Clock;
+  credentials: Credentials;
+};
+
+/** Runs without a screen, so that Android's service can ring with none. */
+export const startAccount = ({
+  credentials,
+  ...parts
+}: AccountParts): Account => {
+  const {store, services, clock} = parts;
+  const {catchUp, end, ...lifetime} = createLifetime(store);
+  const {socket, revive, close} = createConnection(
+    services.serverUrl,
+    credentials.readToken,
+    // Only a 401 signs out, so a refused socket asks over REST.
+    () => void friendsJob.run(),
+  );
+  const scope: Scope = {
+    ...parts,
+    ...lifetime,
+    socket,
+    http: createHttp(services.serverUrl, clock, credentials),
+    push: createLocalPushGateway(socket, services.notifier),
+  };
+
+  const outbox = startOutbox(scope);
+  const friendsJob = syncPeople(scope);
+  syncInbox(scope);
+  syncCommunity(scope);
+  const systemJobs = syncSystem(scope);
+
+  const retryNow = () => {
+    revive();
+    return catchUp();
+  };
+  socket.on('connect', () => {
+    store.dispatch(socketChanged(true));
+    void catchUp();
+  });
+  socket.on('disconnect', () => store.dispatch(socketChanged(false)));
+  scope.atEnd(close);
+  scope.atEnd(
+    services.lifecycle.onForegroundChange(isForeground => {
+      if (!isForeground) return;
+      store.dispatch(gapSuspected());
+      void retryNow();
+    }),
+  );
+  scope.atEnd(
+    services.lifecycle.onNetworkChange(isOnline => {
+      if (isOnline === store.getState().connection.isOnline) return;
+      store.dispatch(networkChanged(isOnline));
+      store.dispatch(gapSuspected());
+      void retryNow();
+    }),
+  );
+  void retryNow();
+
+  return {
+    ...scope,
+    outbox,
+    retryNow,
+    refetchFriends: friendsJob.run,
+    async stop() {
+      end();
+      await Promise.all([store.close(), ...systemJobs.map(job => job.stop())]);
+    },
+  };
+};

@@ -1,0 +1,3 @@
+import type {Scope} from '../scope';
+
+export const syncCommunity = (_scope: Scope): void => {};

@@ -1,0 +1,122 @@
+import {
+  MINUTE,
+  type PersonStatus,
+  type StatusFacts,
+  nextStatusChange,
+} from '@safety/core';
+import {getStatus} from 'src/apis/checkIns';
+import {getFriends} from 'src/apis/friends';
+import {getProfile} from 'src/apis/profile';
+import {gapSuspected, gapsCovered} from 'src/redux/connectionSlice';
+import {
+  friendRemoved,
+  friendStatusesReceived,
+  friendsFetched,
+} from 'src/redux/friendsSlice';
+import {myStatusReceived, profileReceived} from 'src/redux/meSlice';
+import {selectMyCard} from 'src/redux/myCard';
+import type {AppState} from 'src/redux/store';
+
+import type {Job} from './job';
+import type {Scope} from './scope';
+
+const BURST_WINDOW_MS = 16;
+
+/** Keeps my status and my friends' current. Returns the job that refetches them. */
+export const syncPeople = (scope: Scope): Job => {
+  const {store, http, socket, clock, services} = scope;
+
+  const friendsJob = scope.catchUpJob(async () => {
+    const {gaps} = store.getState().connection;
+    try {
+      const list = await getFriends(http);
+      store.dispatch(friendsFetched({...list, fetchedAt: clock.now()}));
+      store.dispatch(gapsCovered(gaps));
+    } catch (error) {
+      store.dispatch(gapSuspected());
+      throw error;
+    }
+  });
+  scope.catchUpJob(async () =>
+    store.dispatch(myStatusReceived(await getStatus(http))),
+  );
+  scope.catchUpJob(async () =>
+    store.dispatch(profileReceived(await getProfile(http))),
+  );
+
+  // The first update is drawn at once, and a burst behind it in one go.
+  let burst: PersonStatus[] | null = null;
+  const applyStatuses = (people: PersonStatus[]) => {
+    store.dispatch(friendStatusesReceived(people));
+    const {byId} = store.getState().friends;
+    if (people.some(({userId}) => !(userId in byId))) void friendsJob.run();
+  };
+  socket.on('friend:status', person => {
+    if (person.userId === scope.accountId) {
+      store.dispatch(myStatusReceived(person));
+    } else if (burst) {
+      burst.push(person);
+    } else {
+      burst = [];
+      applyStatuses([person]);
+      setTimeout(() => {
+        if (burst?.length) applyStatuses(burst);
+        burst = null;
+      }, BURST_WINDOW_MS);
+    }
+  });
+  socket.on('friend:removed', removal => {
+    store.dispatch(friendRemoved(removal));
+  });
+
+  /** Acts at the instant when time alone changes one of these statuses. */
+  const atEachDeadline = (
+    select: (state: AppState) => unknown,
+    people: (state: AppState) => (StatusFacts | null)[],
+    act: () => void,
+  ) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const arm = () => {
+      clearTimeout(timer);
+      const now = clock.now();
+      const next = Math.min(
+        ...people(store.getState()).map(person =>
+          person ? nextStatusChange(person, now) : Infinity,
+        ),
+      );
+      if (next === Infinity) return;
+      timer = setTimeout(() => {
+        arm();
+        clock.tick();
+        act();
+      }, next - now);
+    };
+    scope.watch(select, arm);
+    scope.catchUpJob(async () => arm());
+    scope.atEnd(clock.onAdjust(arm));
+    scope.atEnd(() => clearTimeout(timer));
+  };
+
+  const refetchIfOnScreen = () => {
+    if (services.lifecycle.isForeground()) void friendsJob.run();
+  };
+  atEachDeadline(
+    state => state.friends.byId,
+    state => Object.values(state.friends.byId),
+    refetchIfOnScreen,
+  );
+  atEachDeadline(
+    selectMyCard,
+    state => [selectMyCard(state), state.me.status],
+    () => {},
+  );
+  const eachMinute = setInterval(refetchIfOnScreen, MINUTE);
+  scope.atEnd(() => clearInterval(eachMinute));
+  scope.atEnd(
+    clock.onAdjust(() => {
+      if (!clock.isVerified()) refetchIfOnScreen();
+    }),
+  );
+
+  return friendsJob;
+};

@@ -1,0 +1,25 @@
+import {deriveStatus} from '@safety/core';
+import {selectMyCard} from 'src/redux/myCard';
+import {rang} from 'src/redux/rungSlice';
+import type {LocalNotification} from 'src/services/types';
+
+import type {Scope} from './scope';
+
+export const hasRung = ({store}: Scope, id: string): boolean =>
+  store.getState().rung.ids.includes(id);
+
+/** Rings once an id, however often it arrives. Sleep silences plain notices. */
+export const ring = (scope: Scope, notification: LocalNotification): void => {
+  const {store, clock, services} = scope;
+  if (scope.isOver() || hasRung(scope, notification.id)) return;
+  store.dispatch(rang(notification.id));
+  void store.save('rung');
+
+  const myStatus = deriveStatus(selectMyCard(store.getState()), clock.now());
+  const isSilenced =
+    myStatus === 'sleeping' && notification.channel === 'notices';
+  services.notifier
+    .show(isSilenced ? {...notification, channel: 'quiet'} : notification)
+    // Without permission it still shows in the app, under a banner that says so.
+    .catch(() => {});
+};

@@ -1,0 +1,195 @@
+import type {Session} from '@safety/core';
+import {type Http, createHttp} from 'src/apis/client';
+import {deleteAccount} from 'src/apis/profile';
+import {deleteSession} from 'src/apis/session';
+import {createListeners} from 'src/helpers/listeners';
+import {i18n, pickLanguage} from 'src/i18n';
+import {
+  type DeviceStore,
+  clockOffsetMeasured,
+  createDeviceStore,
+  sessionChanged,
+} from 'src/redux/deviceStore';
+import {profileReceived} from 'src/redux/meSlice';
+import {
+  ALL_SLICES,
+  type AppState,
+  type AppStore,
+  CACHE_SLICES,
+  createAccountStore,
+  eraseSlices,
+} from 'src/redux/store';
+import type {Services, Unsubscribe} from 'src/services/types';
+
+import {type Account, startAccount} from './account';
+import {type Clock, createClock} from './clock';
+
+/** Holds the guide steps ticked while nobody is signed in. */
+const GUEST_ID = 'guest';
+
+export type AuthState =
+  | {name: 'starting'}
+  | {name: 'signedOut'; store: AppStore}
+  | {name: 'signedIn'; store: AppStore; account: Account};
+
+export type Runtime = {
+  services: Services;
+  clock: Clock;
+  device: DeviceStore;
+  /** For calls made before signing in. */
+  publicHttp: Http;
+  started: Promise<void>;
+  authState(): AuthState;
+  onAuthChange(listener: () => void): Unsubscribe;
+  signIn(session: Session): Promise<void>;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  stop(): Promise<void>;
+};
+
+/** The app without its screens: who is signed in, and their running account. */
+export const createRuntime = (services: Services): Runtime => {
+  const {serverUrl, storage, tokenStorage, lifecycle, notifier} = services;
+  const clock = createClock(services.phoneClock);
+  const device = createDeviceStore(storage);
+  const authChanges = createListeners();
+  const cleanUps: Unsubscribe[] = [];
+  let auth: AuthState = {name: 'starting'};
+
+  const setAuth = (next: AuthState) => {
+    auth = next;
+    authChanges.notify();
+  };
+
+  const closeCurrent = async () => {
+    const closing = auth;
+    setAuth({name: 'starting'});
+    if (closing.name === 'signedIn') await closing.account.stop();
+    if (closing.name === 'signedOut') await closing.store.close();
+  };
+
+  const openGuest = async () => {
+    const store = createAccountStore(storage, GUEST_ID);
+    await store.loaded;
+    setAuth({name: 'signedOut', store});
+  };
+
+  const openAccount = async (accountId: string, session?: Session) => {
+    const store = createAccountStore(storage, accountId);
+    await store.loaded;
+    if (session) store.dispatch(profileReceived(session.profile));
+    let token = session?.token ?? null;
+    const account: Account = startAccount({
+      accountId,
+      store,
+      services,
+      clock,
+      credentials: {
+        // An unreadable keychain fails the call, and is tried again on the next.
+        readToken: async () =>
+          (token ??= account.isOver() ? null : await tokenStorage.read()),
+        // The outbox stays, to be sent when the same account returns.
+        onUnauthorized: () => void leave(account, CACHE_SLICES, true),
+      },
+    });
+    setAuth({name: 'signedIn', store, account});
+  };
+
+  const leave = async (
+    account: Account,
+    erased: (keyof AppState)[],
+    wasEndedByServer = false,
+  ) => {
+    if (account.isOver()) return;
+    await closeCurrent();
+    device.dispatch(sessionChanged({accountId: null, wasEndedByServer}));
+    await Promise.allSettled([
+      device.save('session'),
+      tokenStorage.clear(),
+      eraseSlices(storage, account.accountId, erased),
+      services.backgroundConnection.stop(),
+      services.lockScreen.set(null),
+      notifier.removeAll(),
+    ]);
+    await openGuest();
+    if (wasEndedByServer && !lifecycle.isForeground()) {
+      await notifier
+        .show({
+          id: 'signed-out',
+          title: i18n.t('notifications.signedOut.title'),
+          body: i18n.t('notifications.signedOut.body'),
+          channel: 'notices',
+          target: {screen: 'home'},
+        })
+        .catch(() => {});
+    }
+  };
+
+  let language: string | undefined;
+  const applyLanguage = async () => {
+    const chosen = device.getState().phone.language;
+    const next = chosen ?? pickLanguage(services.phoneLanguages());
+    if (next === language) return;
+    language = next;
+    await i18n.changeLanguage(next);
+    const names = i18n.t('channels', {returnObjects: true});
+    await notifier.nameChannels(names).catch(() => {});
+  };
+
+  const start = async () => {
+    await device.loaded;
+    clock.restoreOffset(device.getState().phone.clockOffset);
+    clock.setTicking(lifecycle.isForeground());
+    cleanUps.push(
+      lifecycle.onForegroundChange(clock.setTicking),
+      clock.onAdjust(() =>
+        device.dispatch(clockOffsetMeasured(clock.offset())),
+      ),
+      device.subscribe(() => void applyLanguage()),
+    );
+    await applyLanguage();
+    const {accountId} = device.getState().session;
+    await (accountId ? openAccount(accountId) : openGuest());
+  };
+
+  return {
+    services,
+    clock,
+    device,
+    publicHttp: createHttp(serverUrl, clock),
+    started: start(),
+    authState: () => auth,
+    onAuthChange: authChanges.add,
+    async signIn(session) {
+      const accountId = session.profile.id;
+      await tokenStorage.write(session.token);
+      await closeCurrent();
+      device.dispatch(sessionChanged({accountId, wasEndedByServer: false}));
+      await device.save('session');
+      await openAccount(accountId, session);
+    },
+    async signOut() {
+      if (auth.name !== 'signedIn') return;
+      const {account} = auth;
+      // Not awaited: signing out works offline too.
+      deleteSession(account.http).catch(() => {});
+      await leave(account, [...CACHE_SLICES, 'outbox']);
+    },
+    async deleteAccount() {
+      if (auth.name !== 'signedIn') return;
+      const {account} = auth;
+      await deleteAccount(account.http);
+      await leave(account, ALL_SLICES);
+      // The server's own 401 may have ended the session first, erasing less.
+      await eraseSlices(storage, account.accountId, ALL_SLICES);
+      device.dispatch(
+        sessionChanged({accountId: null, wasEndedByServer: false}),
+      );
+    },
+    async stop() {
+      cleanUps.splice(0).forEach(cleanUp => cleanUp());
+      clock.setTicking(false);
+      await Promise.all([closeCurrent(), device.close()]);
+    },
+  };
+};
