@@ -1,0 +1,60 @@
+import type {Status} from '@safety/core';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from 'src/components/ui/Icon';
+import {Text} from 'src/components/ui/Text';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {RADIUS, STATUS_ROLES} from 'src/theme';
+
+const ICONS: Record<Status, IconName> = {
+  safe: 'checkmark-circle',
+  sleeping: 'moon',
+  overdue: 'time',
+  unknown: 'help-circle',
+  alert: 'warning',
+};
+
+type Props = {
+  status: Status;
+  /** Instead of the status's own word, as in "2 overdue". */
+  label?: string;
+  /** Drawn dashed: the server has not confirmed it. */
+  isUnconfirmed?: boolean;
+};
+
+export const StatusChip: FC<Props> = ({status, label, isUnconfirmed}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {ink, tint} =
+    status === 'alert' && !isUnconfirmed
+      ? ({ink: 'onAlert', tint: 'alert'} as const)
+      : STATUS_ROLES[status];
+  return (
+    <View
+      style={[
+        styles.chip,
+        isUnconfirmed
+          ? {borderStyle: 'dashed', borderColor: colors[ink]}
+          : {backgroundColor: colors[tint], borderColor: colors[tint]},
+      ]}>
+      <Icon name={ICONS[status]} size={14} color={ink} />
+      <Text variant="help" weight="600" color={ink}>
+        {label ?? t(`status.${status}`)}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: 4,
+    paddingHorizontal: 9,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,39 @@
+import {
+  type FC,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {onBackKey} from 'src/services/backKey';
+
+type Props = PropsWithChildren<{overlay: ReactNode; onBack(): void}>;
+
+/**
+ * Covers its children with an overlay, and hides them from touch, keyboard and
+ * screen readers. Not a native modal: iOS would let one of those hide an alert.
+ */
+export const Layer: FC<Props> = ({overlay, onBack, children}) => {
+  const isCovered = Boolean(overlay);
+  const handleBack = useEffectEvent(onBack);
+  useEffect(
+    () => (isCovered ? onBackKey(() => handleBack()) : undefined),
+    [isCovered],
+  );
+
+  return (
+    <View style={styles.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={isCovered}
+        {...{inert: isCovered}}
+        style={styles.fill}>
+        {children}
+      </View>
+      {isCovered && <View style={StyleSheet.absoluteFill}>{overlay}</View>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,0 +1,28 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type {ComponentProps, FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {useTheme} from 'src/contexts/ThemeContext';
+import type {ColorRole} from 'src/theme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+type Props = {name: IconName; size?: number; color?: ColorRole};
+
+const POINTS_ALONG_TEXT = /^(chevron-(back|forward)|send|log-out)/;
+
+/** Decoration only: a word beside it, or a label, carries the meaning. */
+export const Icon: FC<Props> = ({name, size = 24, color = 'text'}) => {
+  const {colors, direction} = useTheme();
+  const isMirrored = direction === 'rtl' && POINTS_ALONG_TEXT.test(name);
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={isMirrored && styles.mirrored}
+    />
+  );
+};
+
+const styles = StyleSheet.create({mirrored: {transform: [{scaleX: -1}]}});

@@ -1,0 +1,39 @@
+import {
+  type StackNavigationOptions,
+  createStackNavigator,
+} from '@react-navigation/stack';
+import type {ComponentType, FC, ReactElement} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import type {Routes, ScreenProps} from './routes';
+
+const Stack = createStackNavigator<Routes>();
+
+export type Screens<Name extends keyof Routes = keyof Routes> = {
+  [Each in Name]: ComponentType<ScreenProps<Each>>;
+};
+
+const OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  // Without it a browser lets the card grow, and nothing inside scrolls.
+  cardStyle: {flex: 1},
+};
+
+/** A stack of the given screens, opening on the first. */
+export const ScreenStack: FC<{screens: Partial<Screens>}> = ({
+  screens,
+}): ReactElement => {
+  const isStill = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={isStill ? {...OPTIONS, animation: 'none'} : OPTIONS}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof Routes}
+          component={component as ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+};

@@ -1,0 +1,15 @@
+import type {Unsubscribe} from './types';
+
+let listeners: (() => void)[] = [];
+
+document.addEventListener('keydown', event => {
+  if (event.key === 'Escape') listeners.at(-1)?.();
+});
+
+/** Escape stands in for Android's Back, and goes to the latest listener. */
+export const onBackKey = (listener: () => void): Unsubscribe => {
+  listeners.push(listener);
+  return () => {
+    listeners = listeners.filter(other => other !== listener);
+  };
+};
