@@ -15,6 +15,7 @@ const UNUSED_PERMISSIONS = [
   'android.permission.USE_FINGERPRINT',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
 const config: ExpoConfig = {
@@ -69,7 +70,18 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', {icon: './assets/notification-icon.generated.png'}],
-    ['expo-widgets', {groupIdentifier: `group.${appId}`}],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/adaptive-icon.generated.png',
+        imageWidth: 200,
+        backgroundColor: ICON_GROUND,
+      },
+    ],
+    [
+      'expo-widgets',
+      {bundleIdentifier: `${appId}.timer`, groupIdentifier: `group.${appId}`},
+    ],
     ['react-native-maps', {androidGoogleMapsApiKey: mapKey}],
     [
       'react-native-notify-kit',

@@ -9,6 +9,13 @@ const MIDDLE_EAST = 'SA KW QA AE OM JO IQ LB EG SY YE IR PS IL TR'.split(' ');
 const NOT_CITIES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
 // GeoNames' point is so far inland that old Dubai would count as Sharjah.
 const MOVED = {'AE Dubai': {lat: 25.2, lon: 55.27}};
+// Districts and building plots that GeoNames lists as large cities.
+const MISLISTED = [
+  'IR Kahrīz',
+  'IR Pasragad Branch',
+  'OM Oman Smart Future City',
+  'SA Sulţānah',
+];
 const ARABIC_SCRIPT = /^[\u0621-\u06ff ]+$/;
 const MOST_SPELLINGS = 3;
 
@@ -51,8 +58,9 @@ const applyListedNames = places => {
   }
 };
 
-const isBundled = ({arabic, country, kind, population}) => {
-  if (country === 'BH') return false;
+const isBundled = ({arabic, country, kind, name, population}) => {
+  if (country === 'BH' || MISLISTED.includes(`${country} ${name}`))
+    return false;
   if (arabic || kind === 'PPLC') return true;
   if (NOT_CITIES.includes(kind)) return false;
   return MIDDLE_EAST.includes(country)

@@ -76,7 +76,8 @@ const fitTo = (query: string): ((names: Names) => number) => {
 const buildIndex = () => ({
   places: allPlaces().map(place => ({
     place,
-    names: toNames([place.region, place.arabic, ...place.searchWords]),
+    names: toNames([place.region, place.arabic]),
+    otherNames: toNames(place.searchWords),
   })),
   countries: Object.entries(COUNTRY_NAMES).map(([code, names]) => ({
     code,
@@ -100,11 +101,12 @@ const findMatches = (
       .sort(([, a], [, b]) => a - b),
   );
   const cities = index.places
-    .map(({place, names}) => ({
+    .map(({place, names, otherNames}) => ({
       place,
-      // A city's own name counts for a little more than its country's.
+      // Its own name beats a village's, which beats its country's.
       fit: Math.min(
         fitOf(names),
+        fitOf(otherNames) + 0.25,
         (countryFits.get(place.countryCode) ?? FIT.none) + 0.5,
       ),
       isAbroad: Number(place.countryCode !== home),

@@ -8,7 +8,7 @@ import type {BackgroundConnection} from '../types';
 
 let wantedText: {title: string; body: string} | null = null;
 let isStarted = false;
-let finishTask: (() => void) | undefined;
+const taskFinishers: (() => void)[] = [];
 
 // React Native pauses JavaScript timers when no activity is on screen, unless
 // a headless task is running. This task is what keeps retries and the
@@ -16,15 +16,15 @@ let finishTask: (() => void) | undefined;
 notifyKit.registerForegroundService(
   () =>
     new Promise<void>(resolve => {
-      finishTask = resolve;
-      if (!isStarted) resolve();
+      if (isStarted) taskFinishers.push(resolve);
+      else resolve();
     }),
 );
 
 const stopService = async (): Promise<void> => {
   if (!isStarted) return;
   isStarted = false;
-  finishTask?.();
+  taskFinishers.splice(0).forEach(finish => finish());
   await notifyKit.stopForegroundService();
 };
 

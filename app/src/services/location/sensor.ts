@@ -7,8 +7,12 @@ import {type FixResult, waitForFix} from './waitForFix';
 // Phones refresh an approximate position only every few minutes.
 const OLDEST_FIX = 5 * MINUTE;
 
-export const locationPermission = async (): Promise<Permission> =>
-  (await Location.getForegroundPermissionsAsync()).status;
+export const locationPermission = async (): Promise<Permission> => {
+  const {granted, canAskAgain} = await Location.getForegroundPermissionsAsync();
+  if (granted) return 'granted';
+  // Android also says "denied" once an "Only this time" has run out.
+  return canAskAgain ? 'undetermined' : 'denied';
+};
 
 const readPosition = async (): Promise<FixResult> => {
   const {coords, timestamp} = await Location.getCurrentPositionAsync({
@@ -22,11 +26,10 @@ const readPosition = async (): Promise<FixResult> => {
 };
 
 export const takeFix = async (): Promise<FixResult> => {
-  const known = await Location.getForegroundPermissionsAsync();
-  // Android would allow a second prompt, but one refusal is an answer.
-  const {granted} =
-    known.status === 'undetermined'
-      ? await Location.requestForegroundPermissionsAsync()
-      : known;
-  return granted ? waitForFix(readPosition()) : 'denied';
+  const permission = await locationPermission();
+  const isAllowed =
+    permission === 'undetermined'
+      ? (await Location.requestForegroundPermissionsAsync()).granted
+      : permission === 'granted';
+  return isAllowed ? waitForFix(readPosition()) : 'denied';
 };

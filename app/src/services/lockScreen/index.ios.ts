@@ -74,15 +74,16 @@ const startOrKeep = async (
   const running = timerActivity
     .getInstances()
     .find(activity => activity.getId() === record?.activityId);
-  if (!running || record?.timerKey !== timer.key) return start(timer);
+  if (!running || !record) return start(timer);
 
-  const {lastsUntil} = record;
+  const {timerKey, lastsUntil} = record;
   const wouldLastLonger =
     timer.expiresAt > lastsUntil && Date.now() + LIFETIME > lastsUntil + MINUTE;
-  const renewed = wouldLastLonger ? await start(timer) : undefined;
-  if (renewed) return renewed;
+  const started =
+    timerKey !== timer.key || wouldLastLonger ? await start(timer) : undefined;
+  if (started) return started;
 
-  // The language or the phone's clock may have changed.
+  // Unlike a start, an update is allowed from the background.
   const {props, staleDate} = contentOf(timer, lastsUntil);
   return running.update(props, staleDate).then(
     () => running,

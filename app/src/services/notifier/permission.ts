@@ -7,10 +7,15 @@ import {
 import {installFacts} from '../installFacts';
 import type {Permission} from '../types';
 
+const rememberAnswer = (): Promise<void> =>
+  installFacts.write('askedForNotifications').catch(() => undefined);
+
 const toPermission = async ({
   status,
   canAskAgain,
 }: NotificationPermissionsStatus): Promise<Permission> => {
+  // A grant may predate any prompt of ours, and be taken back later.
+  if (status === 'granted') await rememberAnswer();
   if (status !== 'denied') return status;
   // Android 13 says "denied" before anyone has been asked.
   const wasAsked =
@@ -25,6 +30,6 @@ export const requestPermission = async (): Promise<Permission> => {
   const answer = await requestPermissionsAsync({
     ios: {allowAlert: true, allowSound: true, allowBadge: false},
   });
-  await installFacts.write('askedForNotifications');
+  await rememberAnswer();
   return toPermission(answer);
 };

@@ -1,0 +1,37 @@
+const PUBLISHED_UNCOMPILED = [
+  '@expo',
+  '@formatjs',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'expo',
+  'immer',
+  'kdbush',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+  'uuid',
+].join('|');
+
+// A test named *.test.ios.ts or *.test.android.ts runs under that preset only.
+module.exports = {
+  testTimeout: 30_000,
+  projects: ['ios', 'android'].map(platform => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    moduleNameMapper: {'^src/(.*)$': '<rootDir>/src/$1'},
+    // Without this resolver, importing Reanimated throws.
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${PUBLISHED_UNCOMPILED}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

@@ -1,0 +1,19 @@
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://safety.test';
+process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID = 'test.apps.googleusercontent.com';
+
+// Loaded once, so that the phone keeps its state across jest.resetModules().
+const {modules, resetPhone} = require('src/testing/nativeMocks');
+
+for (const [name, create] of Object.entries(modules)) {
+  jest.doMock(name, () => ({__esModule: true, ...create()}));
+}
+jest.doMock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.doMock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+beforeEach(resetPhone);

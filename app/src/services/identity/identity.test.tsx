@@ -1,0 +1,40 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {phone} from 'src/testing/nativeMocks';
+
+import {PlatformSignInButton, requestIdentity} from '.';
+
+test('each attempt carries its own nonce', async () => {
+  await requestIdentity('first');
+  expect(await requestIdentity('second')).toEqual({
+    identityToken: 'token-for-second',
+    suggestedName: 'Noor',
+    authorizationCode: Platform.select({ios: 'apple-code'}),
+  });
+});
+
+test('a withheld name is left out', async () => {
+  phone.signIn.givenName = null;
+  expect((await requestIdentity('nonce')).suggestedName).toBeUndefined();
+});
+
+test('cancelling is not an error, and a failure is', async () => {
+  phone.signIn.outcome = 'cancelled';
+  expect(await requestIdentity('nonce')).toBeNull();
+  phone.signIn.outcome = 'failed';
+  await expect(requestIdentity('nonce')).rejects.toThrow('failed');
+});
+
+test('the button is labelled and reports a press', () => {
+  const onPress = jest.fn();
+  render(<PlatformSignInButton onPress={onPress} isDark label="Sign in" />);
+  fireEvent.press(screen.getByLabelText('Sign in'));
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('without a Google client id only Android has no button', () => {
+  jest.resetModules();
+  jest.doMock('src/config', () => ({googleClientId: null}));
+  const hasButton = require('.').PlatformSignInButton !== null;
+  expect(hasButton).toBe(Platform.OS === 'ios');
+});

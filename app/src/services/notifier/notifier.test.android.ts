@@ -1,0 +1,40 @@
+import {phone} from 'src/testing/nativeMocks';
+import {
+  CHANNEL_NAMES,
+  localNotification,
+  lockScreenTimer,
+} from 'src/testing/nativeMocks/samples';
+
+import {notifier} from '.';
+import {backgroundConnection} from '../backgroundConnection';
+import {lockScreen} from '../lockScreen';
+
+const channelsWhere = isMatch =>
+  [...phone.notifications.channels]
+    .filter(([, channel]) => isMatch(channel))
+    .map(([id]) => id);
+
+test('only alerts bypass Do Not Disturb, and the ongoing are silent', async () => {
+  await notifier.nameChannels(CHANNEL_NAMES);
+  expect(channelsWhere(({bypassDnd}) => bypassDnd)).toEqual(['alerts']);
+  expect(channelsWhere(({sound}) => sound === null)).toEqual([
+    'quiet',
+    'timer',
+    'connection',
+  ]);
+});
+
+test('a new language renames the channels', async () => {
+  await notifier.nameChannels(CHANNEL_NAMES);
+  await notifier.nameChannels({...CHANNEL_NAMES, alerts: 'التنبيهات'});
+  expect(channelsWhere(({name}) => name === 'التنبيهات')).toEqual(['alerts']);
+});
+
+test('removeAll leaves the timer and the service to their owners', async () => {
+  await lockScreen.set(lockScreenTimer('a', 1));
+  await backgroundConnection.start({title: 'Listening', body: 'For alerts'});
+  await notifier.show(localNotification('a'));
+  await notifier.removeAll();
+  expect(phone.notifications.shown.size).toBe(0);
+  expect(phone.android.ongoing.size).toBe(2);
+});

@@ -1,0 +1,36 @@
+import {AndroidImportance} from 'expo-notifications';
+import {phone} from 'src/testing/nativeMocks';
+import {CHANNEL_NAMES} from 'src/testing/nativeMocks/samples';
+
+import {notifier} from './notifier';
+import {readSystemChecks} from './systemChecks';
+
+const granted = async () =>
+  (await readSystemChecks()).filter(c => c.isGranted).map(c => c.name);
+
+beforeEach(() => notifier.nameChannels(CHANNEL_NAMES));
+
+test('nothing is granted on a new phone, and each has its screen', async () => {
+  expect(await granted()).toEqual([]);
+  for (const check of await readSystemChecks()) await check.openSettings();
+  expect(phone.openedSettings).toEqual([
+    'exact alarms',
+    'channel alerts',
+    'battery',
+  ]);
+});
+
+test.each([
+  ['exactAlarms', {allowsExactAlarms: true}],
+  ['doNotDisturb', {allowsDndBypass: true}],
+  ['battery', {optimisesBattery: false}],
+])('%s follows its own setting', async (name, setting) => {
+  Object.assign(phone.android, setting);
+  expect(await granted()).toEqual([name]);
+});
+
+test('a silenced alerts channel does not pass Do Not Disturb', async () => {
+  phone.android.allowsDndBypass = true;
+  phone.notifications.channels.get('alerts').importance = AndroidImportance.LOW;
+  expect(await granted()).toEqual([]);
+});

@@ -1,0 +1,16 @@
+/** Plain views that keep their props. Find them by test id "map" or "marker". */
+export const mapModules = {
+  'react-native-maps': () => {
+    const {createElement, useImperativeHandle} = require('react');
+    const {Pressable, View} = require('react-native');
+    const MapView = ({ref, ...props}) => {
+      useImperativeHandle(ref, () => ({
+        animateToRegion: region => props.onRegionChangeComplete?.(region, {}),
+      }));
+      return createElement(View, {testID: 'map', ...props});
+    };
+    const Marker = props =>
+      createElement(Pressable, {testID: 'marker', ...props});
+    return {default: MapView, Marker};
+  },
+};
