@@ -8,7 +8,7 @@ const load = (settings, extra = {}) => {
   const saved = {...process.env};
   Object.assign(process.env, settings);
   try {
-    return require('.');
+    return jest.requireActual('.');
   } finally {
     Object.assign(process.env, saved);
   }

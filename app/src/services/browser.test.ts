@@ -21,8 +21,8 @@ beforeEach(() => {
 });
 
 test('a new tab is a new phone, and finds what accounts have saved', async () => {
-  const {storage} = require('./storage.web');
-  const {tokenStorage} = require('./tokenStorage.web');
+  const {storage} = jest.requireActual('./storage.web');
+  const {tokenStorage} = jest.requireActual('./tokenStorage.web');
   define(window, 'localStorage', createArea());
   define(window, 'sessionStorage', createArea());
   await tokenStorage.write('secret');
@@ -59,7 +59,7 @@ describe('notifications', () => {
         }
       },
     );
-    ({notifier} = require('./notifier/index.web'));
+    ({notifier} = jest.requireActual('./notifier/index.web'));
   });
 
   test('a rescheduled reminder rings once, at its new time', async () => {
@@ -107,7 +107,7 @@ describe('location', () => {
       permissions: {query: async () => ({state})},
       geolocation: getCurrentPosition && {getCurrentPosition},
     });
-    return require('./location/sensor.web').takeFix();
+    return jest.requireActual('./location/sensor.web').takeFix();
   };
   const failWith = code => (_onFix, onError) =>
     onError({code, PERMISSION_DENIED: 1});
@@ -133,7 +133,7 @@ describe('location', () => {
 describe('links', () => {
   const openUrl = (url, tab) => {
     define(window, 'open', jest.fn().mockReturnValue(tab));
-    return require('./openUrl.web').openUrl(url);
+    return jest.requireActual('./openUrl.web').openUrl(url);
   };
 
   test('a web page opens in a tab that cannot reach the app', async () => {

@@ -5,7 +5,7 @@ import {killApp, phone, setAppState, setNetwork} from 'src/testing/nativeMocks';
 let services;
 const launch = () => {
   killApp();
-  ({services} = require('.'));
+  ({services} = jest.requireActual('.'));
 };
 beforeEach(launch);
 

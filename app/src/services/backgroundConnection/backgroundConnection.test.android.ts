@@ -7,7 +7,7 @@ const settle = () => new Promise(resolve => setTimeout(resolve));
 let connection;
 beforeEach(() => {
   killApp();
-  connection = require('.').backgroundConnection;
+  connection = jest.requireActual('.').backgroundConnection;
 });
 
 test('the task that keeps timers alive lasts as long as the service', async () => {

@@ -35,6 +35,6 @@ test('the button is labelled and reports a press', () => {
 test('without a Google client id only Android has no button', () => {
   jest.resetModules();
   jest.doMock('src/config', () => ({googleClientId: null}));
-  const hasButton = require('.').PlatformSignInButton !== null;
+  const hasButton = jest.requireActual('.').PlatformSignInButton !== null;
   expect(hasButton).toBe(Platform.OS === 'ios');
 });

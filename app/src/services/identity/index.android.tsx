@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   GoogleOneTapSignIn,
@@ -7,7 +8,11 @@ import {googleClientId} from 'src/config';
 
 import type {RequestIdentity, SignInButton, SignInButtonProps} from './types';
 
-const GoogleButton = ({onPress, isDark, label}: SignInButtonProps) => (
+const GoogleButton = ({
+  onPress,
+  isDark,
+  label,
+}: SignInButtonProps): ReactElement => (
   <GoogleSignInButton
     accessibilityLabel={label}
     colorScheme={isDark ? 'dark' : 'light'}

@@ -5,11 +5,16 @@ import {
   AppleAuthenticationScope,
   signInAsync,
 } from 'expo-apple-authentication';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import type {RequestIdentity, SignInButton, SignInButtonProps} from './types';
 
-const AppleButton = ({onPress, isDark, label}: SignInButtonProps) => (
+const AppleButton = ({
+  onPress,
+  isDark,
+  label,
+}: SignInButtonProps): ReactElement => (
   <AppleAuthenticationButton
     accessibilityLabel={label}
     buttonType={AppleAuthenticationButtonType.SIGN_IN}

@@ -5,7 +5,7 @@ import {lockScreenTimer} from 'src/testing/nativeMocks/samples';
 let lockScreen;
 const launch = () => {
   killApp();
-  ({lockScreen} = require('.'));
+  ({lockScreen} = jest.requireActual('.'));
 };
 const shown = () => phone.liveActivities.shown;
 

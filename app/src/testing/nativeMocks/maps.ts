@@ -1,8 +1,8 @@
 /** Plain views that keep their props. Find them by test id "map" or "marker". */
 export const mapModules = {
   'react-native-maps': () => {
-    const {createElement, useImperativeHandle} = require('react');
-    const {Pressable, View} = require('react-native');
+    const {createElement, useImperativeHandle} = jest.requireActual('react');
+    const {Pressable, View} = jest.requireActual('react-native');
     const MapView = ({ref, ...props}) => {
       useImperativeHandle(ref, () => ({
         animateToRegion: region => props.onRegionChangeComplete?.(region, {}),

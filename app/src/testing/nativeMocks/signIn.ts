@@ -1,10 +1,11 @@
 import {phone} from './phone';
 
 const createButton = () => {
-  const {createElement} = require('react');
-  const {Pressable} = require('react-native');
-  return ({onPress, accessibilityLabel}) =>
+  const {createElement} = jest.requireActual('react');
+  const {Pressable} = jest.requireActual('react-native');
+  const SignInButton = ({onPress, accessibilityLabel}) =>
     createElement(Pressable, {onPress, accessibilityLabel, role: 'button'});
+  return SignInButton;
 };
 
 const attempt = nonce => {
