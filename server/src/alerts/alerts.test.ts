@@ -1,0 +1,192 @@
+import {
+  HOUR,
+  LIMITS,
+  MINUTE,
+  alertListSchema,
+  sentAlertSchema,
+  toIsoTime,
+} from '@safety/core';
+import {expect, it} from 'vitest';
+
+import {
+  alertsOf,
+  atOnce,
+  expectRefusal,
+  newId,
+  seenBy,
+  statusCounts,
+  useServer,
+} from '../testing/vitest/suite.ts';
+
+const {server, clock, family} = useServer();
+const raise = (person, fields?) =>
+  person.post('/alerts', {id: newId(), ...fields});
+
+it('reaches every friend with the last region, and no stranger', async () => {
+  const [amal, badr, dana] = await family('Amal', 'Badr', 'Dana');
+  const stranger = await server.signIn();
+  const {checkIn} = (await amal.checkIn({region: 'Riffa'})).body;
+  await amal.put('/profile', {phoneShared: '3900 1234'});
+  const [badrs, strangers] = [await badr.connect(), await stranger.connect()];
+  clock.advance(10 * MINUTE);
+  const tappedAt = toIsoTime(clock() - MINUTE);
+
+  const sent = sentAlertSchema.parse(
+    (await raise(amal, {note: ' <b>Help</b> ', tappedAt})).body,
+  );
+
+  expect(sent).toMatchObject({recipientCount: 2, sender: {status: 'alert'}});
+  const {alerts} = alertListSchema.parse((await dana.get('/alerts')).body);
+  expect(alerts).toEqual([
+    {
+      id: sent.id,
+      senderId: amal.id,
+      senderName: 'Amal',
+      senderPhone: '+97339001234',
+      region: 'Riffa',
+      countryCode: 'BH',
+      regionAt: checkIn.startedAt,
+      note: '<b>Help</b>',
+      tappedAt,
+      createdAt: toIsoTime(clock()),
+      seenAt: null,
+      resolvedAt: null,
+    },
+  ]);
+  await Promise.all([badrs.settle(), strangers.settle()]);
+  expect(badrs.received('alert:new')).toEqual(alerts);
+  expect(badrs.received('friend:status')).toEqual([sent.sender]);
+  expect(strangers.received('alert:new')).toEqual([]);
+  expect(await alertsOf(stranger)).toEqual([]);
+  expectRefusal(
+    await stranger.post(`/alerts/${sent.id}/seen`),
+    404,
+    'not_found',
+  );
+
+  await amal.put('/profile', {phoneShared: null});
+  expect(await alertsOf(dana)).toMatchObject([{senderPhone: null}]);
+});
+
+it('goes without a region, a note or a friend, and then to nobody', async () => {
+  const [loner, stranger] = await atOnce(2, () => server.signIn());
+  const socket = await stranger.connect();
+  const {body} = await raise(loner, {note: '  '});
+  expect(body).toMatchObject({
+    region: null,
+    countryCode: null,
+    note: null,
+    recipientCount: 0,
+  });
+  await socket.settle();
+  expect(socket.received('alert:new')).toEqual([]);
+});
+
+it('blocks a second alert for 5 minutes by arrival, but never a retry', async () => {
+  const [amal, badr] = await family('Amal', 'Badr');
+  const {body: first} = await raise(amal, {
+    tappedAt: toIsoTime(clock() - HOUR),
+  });
+  clock.advance(4 * MINUTE);
+  await server.restart();
+
+  const blocked = await raise(amal);
+  expectRefusal(blocked, 429, 'alert_too_soon');
+  expect(blocked.headers.get('retry-after')).toBe('60');
+  expect((await raise(amal, {id: first.id, note: 'changed'})).body).toEqual(
+    first,
+  );
+
+  clock.advance(MINUTE);
+  const {body: second} = await raise(amal);
+  expect((await raise(amal, {id: first.id})).body.createdAt).toBe(
+    first.createdAt,
+  );
+  // Both wait for a friend who was offline all along.
+  expect(await alertsOf(badr)).toMatchObject([{id: second.id}, {id: first.id}]);
+});
+
+it('stores one of twenty racing alerts', async () => {
+  const [amal, badr] = await family('Amal', 'Badr');
+  expect(statusCounts(await atOnce(20, () => raise(amal)))).toEqual({
+    200: 1,
+    429: 19,
+  });
+  expect(await alertsOf(badr)).toHaveLength(1);
+});
+
+it('answers twenty racing retries of one alert, and emits it once', async () => {
+  const [amal, badr] = await family('Amal', 'Badr');
+  const socket = await badr.connect();
+  socket.socket.on('alert:new', ({id}) => socket.socket.emit('alert:ack', id));
+  const id = newId();
+  expect(statusCounts(await atOnce(20, () => raise(amal, {id})))).toEqual({
+    200: 20,
+  });
+  await socket.settle();
+  expect(socket.received('alert:new')).toHaveLength(1);
+});
+
+it('tells the sender who has seen it, which resolves nothing', async () => {
+  const [amal, badr, dana] = await family('Amal', 'Badr', 'Dana');
+  const socket = await amal.connect();
+  const {id} = (await raise(amal)).body;
+  const seenAt = toIsoTime(clock());
+  const replies = await Promise.all(
+    [badr, dana].map(friend => friend.post(`/alerts/${id}/seen`)),
+  );
+  clock.advance(MINUTE);
+  await badr.post(`/alerts/${id}/seen`);
+
+  expect(statusCounts(replies)).toEqual({204: 2});
+  await socket.settle();
+  expect(
+    socket
+      .received('alert:seen')
+      .map(reach => reach.seenCount)
+      .sort(),
+  ).toEqual([1, 2]);
+  expect((await amal.get('/alerts')).body).toEqual({
+    alerts: [],
+    mine: {id, seenCount: 2, recipientCount: 2},
+  });
+  expect(await alertsOf(badr)).toMatchObject([{seenAt, resolvedAt: null}]);
+  expect((await seenBy(badr, amal)).status).toBe('alert');
+});
+
+it('gives a new friend the unresolved alert, and no resolved one', async () => {
+  const [amal, badr] = await atOnce(2, () => server.signIn());
+  await amal.checkIn({resolvesAlertId: (await raise(amal)).body.id});
+  clock.advance(5 * MINUTE);
+  const {id} = (await raise(amal)).body;
+  const [amals, badrs] = [await amal.connect(), await badr.connect()];
+
+  await server.link(badr, amal);
+
+  await Promise.all([amals.settle(), badrs.settle()]);
+  expect(badrs.received('alert:new')).toMatchObject([{id}]);
+  expect(await alertsOf(badr)).toMatchObject([{id}]);
+  expect(amals.received('alert:seen')).toEqual([
+    {id, seenCount: 0, recipientCount: 1},
+  ]);
+});
+
+it('overrides the status for 24 hours, and stays on the row after', async () => {
+  const [amal, badr] = await family('Amal', 'Badr');
+  const {id} = (await raise(amal)).body;
+  clock.advance(24 * HOUR - 1);
+  await amal.checkIn();
+  expect((await seenBy(badr, amal)).status).toBe('alert');
+  clock.advance(1);
+  expect(await seenBy(badr, amal)).toMatchObject({status: 'safe', alert: {id}});
+});
+
+it('is not held back by the general request limit', async () => {
+  const amal = await server.signIn();
+  for (let sent = 0; sent < LIMITS.requestsPerAccountMinute; sent += 50) {
+    await atOnce(50, () => amal.get('/status'));
+  }
+  expectRefusal(await amal.get('/status'), 429, 'rate_limited');
+  expect((await raise(amal)).status).toBe(200);
+  expect((await amal.get('/alerts')).status).toBe(200);
+});

@@ -1,0 +1,191 @@
+import {DAY, HOUR, MINUTE, noticeListSchema, toIsoTime} from '@safety/core';
+import {expect, it} from 'vitest';
+
+import {purgeOldRows} from '../operations/purge.ts';
+import {atOnce, newId, noticesOf, useServer} from '../testing/vitest/suite.ts';
+import {meetDeadlines} from './deadlines.ts';
+
+const {server, clock, family, passTime} = useServer();
+
+/** Waits, since the server's own worker may hold the row that `passTime` skipped. */
+const theNotice = async (person, kind) => {
+  await expect.poll(() => noticesOf(person, kind)).toHaveLength(1);
+  return (await noticesOf(person, kind))[0];
+};
+
+const reportedOverdue = async () => {
+  const [amal, badr] = await family('Amal', 'Badr');
+  await amal.checkIn();
+  await passTime(2 * HOUR);
+  return {amal, badr, notice: await theNotice(badr, 'overdue')};
+};
+
+it.each([
+  ['active', 60, 15],
+  ['sleep', 480, 30],
+])(
+  'tells friends once, after the grace of %s mode',
+  async (mode, durationMinutes, grace) => {
+    const [amal, badr] = await family('Amal', 'Badr');
+    const stranger = await server.signIn();
+    await amal.checkIn({mode, durationMinutes});
+    const socket = await badr.connect();
+    await passTime((durationMinutes + grace) * MINUTE - 1);
+    expect(await noticesOf(badr, 'overdue')).toEqual([]);
+
+    // No help this time: the worker must notice the jump by itself.
+    clock.advance(1);
+    await expect
+      .poll(() => socket.received('notice:new').length)
+      .toBeGreaterThan(0);
+
+    const [notice] = socket.received('notice:new');
+    expect(notice).toMatchObject({
+      kind: 'overdue',
+      aboutUserId: amal.id,
+      aboutName: 'Amal',
+    });
+    await passTime(5 * HOUR);
+    expect(
+      noticeListSchema.parse((await badr.get('/notices')).body).notices,
+    ).toEqual([notice]);
+    expect(await noticesOf(amal, 'overdue')).toEqual([]);
+    expect(await noticesOf(stranger, 'overdue')).toEqual([]);
+  },
+);
+
+it('says nothing of a renewal within the grace, or of taking a break', async () => {
+  const [amal, badr] = await family('Amal', 'Badr');
+  await amal.checkIn();
+  await passTime(70 * MINUTE);
+  await amal.checkIn({reason: 'taking_a_break'});
+  await passTime(10 * HOUR);
+  expect((await badr.get('/notices')).body.notices).toEqual([]);
+});
+
+it('sends one all-clear, to those it told and nobody else', async () => {
+  const {amal, badr, notice} = await reportedOverdue();
+  const newcomer = await server.signIn();
+  await server.link(amal, newcomer);
+  const socket = await badr.connect();
+
+  await atOnce(5, () => amal.checkIn());
+
+  await socket.settle();
+  const {notices} = (await badr.get('/notices')).body;
+  expect(notices).toMatchObject([{kind: 'all_clear', clearsId: notice.id}]);
+  expect(
+    socket.received('notice:new').filter(({kind}) => kind === 'all_clear'),
+  ).toEqual(notices);
+  expect((await newcomer.get('/notices')).body.notices).toEqual([]);
+});
+
+it('sends nothing new for a late check-in that leaves them overdue', async () => {
+  const {amal, badr, notice} = await reportedOverdue();
+  await amal.checkIn({tappedAt: toIsoTime(clock() - 65 * MINUTE)});
+  await passTime(HOUR);
+  expect((await badr.get('/notices')).body.notices).toEqual([notice]);
+});
+
+it('reports a second overdue spell in place of the all-clear', async () => {
+  const {amal, badr, notice} = await reportedOverdue();
+  await amal.checkIn();
+  await passTime(2 * HOUR);
+  expect((await theNotice(badr, 'overdue')).id).not.toBe(notice.id);
+  expect(await noticesOf(badr, 'all_clear')).toEqual([]);
+});
+
+it('still owes the all-clear days after the notice has left the list', async () => {
+  const {amal, badr, notice} = await reportedOverdue();
+  await passTime(3 * DAY);
+  await purgeOldRows(server.context);
+  expect((await badr.get('/notices')).body.notices).toEqual([]);
+  await amal.checkIn();
+  expect(await noticesOf(badr, 'all_clear')).toMatchObject([
+    {clearsId: notice.id},
+  ]);
+});
+
+it('waits while the status is alert', async () => {
+  const [amal, badr] = await family('Amal', 'Badr');
+  await amal.checkIn();
+  await amal.post('/alerts', {id: newId()});
+  await passTime(DAY - 1);
+  expect(await noticesOf(badr, 'overdue')).toEqual([]);
+  await passTime(1);
+  await theNotice(badr, 'overdue');
+});
+
+it('stops waiting when a late check-in ends the alert but leaves them overdue', async () => {
+  const [amal, badr] = await family('Amal', 'Badr');
+  const tappedAt = toIsoTime(clock());
+  const {body: alert} = await amal.post('/alerts', {id: newId()});
+  await amal.checkIn();
+  await passTime(3 * HOUR);
+  await amal.checkIn({tappedAt, resolvesAlertId: alert.id});
+  await theNotice(badr, 'overdue');
+});
+
+it('holds the all-clear while an alert stands', async () => {
+  const {amal, badr, notice} = await reportedOverdue();
+  await amal.post('/alerts', {id: newId()});
+  await passTime(HOUR);
+  await amal.checkIn({durationMinutes: 1440});
+  expect((await badr.get('/notices')).body.notices).toEqual([]);
+  await passTime(23 * HOUR);
+  expect((await theNotice(badr, 'all_clear')).clearsId).toBe(notice.id);
+});
+
+it('lets a queued check-in arrive in the first minute after a start', async () => {
+  const [viewer, queued, silent] = await family('Viewer', 'Queued', 'Silent');
+  await Promise.all([queued.checkIn(), silent.checkIn()]);
+  await viewer.post(`/friends/${queued.id}/nudges`);
+  await server.stop();
+  clock.advance(2 * HOUR);
+  await server.start();
+  clock.advance(MINUTE - 1);
+
+  // The worker has had many rounds by the time that a notice is emitted again.
+  const socket = await queued.connect();
+  await expect.poll(() => socket.received('notice:new')).not.toEqual([]);
+  expect(await noticesOf(viewer, 'overdue')).toEqual([]);
+
+  await queued.checkIn();
+  clock.advance(1);
+  expect((await theNotice(viewer, 'overdue')).aboutName).toBe('Silent');
+  expect(await noticesOf(viewer, 'all_clear')).toEqual([]);
+});
+
+it('tells each once, and clears each it told, when workers and renewals race', async () => {
+  const viewer = await server.signIn();
+  const people = await atOnce(30, () => server.signIn());
+  await server.link(viewer, ...people);
+  await Promise.all(people.map(person => person.checkIn()));
+  const socket = await viewer.connect();
+  clock.advance(2 * HOUR);
+
+  const renewals = people.slice(10).map(person => person.checkIn());
+  await renewals[0];
+  await Promise.all([
+    ...renewals,
+    atOnce(4, () => meetDeadlines(server.context)),
+  ]);
+
+  await expect.poll(() => noticesOf(viewer, 'overdue')).toHaveLength(10);
+  await socket.settle();
+  const idsOf = (wanted, person) => [
+    ...new Set(
+      socket
+        .received('notice:new')
+        .filter(
+          ({kind, aboutUserId}) => kind === wanted && aboutUserId === person.id,
+        )
+        .map(({id, clearsId}) => clearsId ?? id),
+    ),
+  ];
+  for (const person of people.slice(0, 10))
+    expect(idsOf('overdue', person)).toHaveLength(1);
+  for (const person of people.slice(10)) {
+    expect(idsOf('all_clear', person)).toEqual(idsOf('overdue', person));
+  }
+});

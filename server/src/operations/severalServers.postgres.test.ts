@@ -1,0 +1,136 @@
+import {HOUR} from '@safety/core';
+import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+
+import {
+  createStorage,
+  createTestClock,
+  isRedisInstalled,
+  personAt,
+  startRedis,
+  startTestServer,
+} from '../testing/index.ts';
+import {
+  atOnce,
+  expectRefusal,
+  newId,
+  statusCounts,
+} from '../testing/vitest/suite.ts';
+
+describe.skipIf(!isRedisInstalled())(
+  'two servers on one PostgreSQL and Redis',
+  () => {
+    const clock = createTestClock();
+    let redis, east, west;
+
+    beforeAll(async () => {
+      redis = await startRedis();
+      const options = {
+        clock,
+        storage: await createStorage(),
+        redisUrl: redis.url,
+        logStream: {write: () => {}},
+      };
+      // At once, on an empty database, so that their migrations race.
+      [east, west] = await atOnce(2, () => startTestServer(options));
+    });
+    afterAll(async () => {
+      await Promise.all([east.close(), west.close()]);
+      await redis.stop();
+    });
+
+    const friendsApart = async () => {
+      const [amal, badr] = [
+        await east.signIn('Amal'),
+        await west.signIn('Badr'),
+      ];
+      await east.link(amal, badr);
+      return {amal, badr, amalInWest: personAt(west.url, amal)};
+    };
+
+    it("delivers to the other server's sockets", async () => {
+      const {amal, badr} = await friendsApart();
+      const socket = await badr.connect();
+      const {body: status} = await amal.checkIn();
+      await expect
+        .poll(() => socket.received('friend:status'))
+        .toContainEqual(status);
+      const {body: alert} = await amal.post('/alerts', {id: newId()});
+      await expect
+        .poll(() => socket.received('friend:status'))
+        .toContainEqual(alert.sender);
+      expect(socket.received('alert:new')[0].id).toBe(alert.id);
+    });
+
+    it('holds the limits across both', async () => {
+      const {amal, amalInWest} = await friendsApart();
+      const either = index => [amal, amalInWest][index % 2];
+      const alerts = await atOnce(20, index =>
+        either(index).post('/alerts', {id: newId()}),
+      );
+      expect(statusCounts(alerts)).toEqual({200: 1, 429: 19});
+      const guesses = await atOnce(20, index =>
+        either(index).post('/friends', {code: 'AAAAAA'}),
+      );
+      expect(statusCounts(guesses)).toEqual({422: 10, 429: 10});
+
+      let allowed = 0;
+      while ((await either(allowed).get('/status')).status === 200)
+        allowed += 1;
+      // 300 less the 21 above, and the few that pass while the count travels.
+      expect(allowed).toBeGreaterThanOrEqual(279);
+      expect(allowed).toBeLessThan(330);
+    });
+
+    it('signs out on both', async () => {
+      const {amal, amalInWest} = await friendsApart();
+      const {socket} = await amalInWest.connect();
+      await amal.delete('/auth/session');
+      await expect.poll(() => socket.connected).toBe(false);
+      expectRefusal(await amalInWest.get('/status'), 401, 'unauthorized');
+    });
+
+    it('makes each overdue notice once', async () => {
+      const viewer = await west.signIn();
+      const people = await atOnce(40, () => east.signIn());
+      await east.link(viewer, ...people);
+      await Promise.all(people.map(person => person.checkIn()));
+      const socket = await viewer.connect();
+      const distinct = field =>
+        new Set(
+          socket
+            .received('notice:new')
+            .filter(({kind}) => kind === 'overdue')
+            .map(notice => notice[field]),
+        ).size;
+
+      clock.advance(2 * HOUR);
+
+      await expect.poll(() => distinct('aboutUserId')).toBe(40);
+      expect(distinct('id')).toBe(40);
+    });
+
+    it('carries on without Redis, and has clients refetch once it is back', async () => {
+      const {amal, badr} = await friendsApart();
+      const [near, far] = [
+        await personAt(east.url, badr).connect(),
+        await badr.connect(),
+      ];
+      await redis.halt();
+
+      const {body: alert} = await amal.post('/alerts', {id: newId()});
+      await near.settle();
+      expect(near.received('friend:status')).toContainEqual(alert.sender);
+      await expect.poll(() => far.received('alert:new')[0]?.id).toBe(alert.id);
+
+      await redis.resume();
+      await expect
+        .poll(() => [near.socket.connected, far.socket.connected])
+        .toEqual([false, false]);
+      const again = await badr.connect();
+      const {body: status} = await amal.checkIn();
+      await expect
+        .poll(() => again.received('friend:status'))
+        .toContainEqual(status);
+    });
+  },
+);
