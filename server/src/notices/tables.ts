@@ -1,4 +1,5 @@
 import type {Notice} from '@safety/core';
+import {isNull} from 'drizzle-orm';
 import {
   foreignKey,
   index,
@@ -29,6 +30,7 @@ export const notices = pgTable(
   table => [
     primaryKey({columns: [table.recipientId, table.aboutUserId, table.kind]}),
     index().on(table.aboutUserId),
+    index().on(table.recipientId).where(isNull(table.acknowledgedAt)),
     foreignKey({
       name: 'notices_friendship_fk',
       columns: [table.recipientId, table.aboutUserId],

@@ -1,0 +1,1 @@
+CREATE INDEX "notices_recipient_id_index" ON "notices" USING btree ("recipient_id") WHERE "notices"."acknowledged_at" is null;
