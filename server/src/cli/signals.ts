@@ -1,16 +1,28 @@
 import {SECOND} from '@safety/core';
 
 const SHUTDOWN_LIMIT_MS = 10 * SECOND;
+const PARENT_CHECK_MS = 200;
+
+const firstParent = process.ppid;
+const isRunByNpm = ['start', 'serve', 'npx'].includes(
+  process.env.npm_lifecycle_event ?? '',
+);
 
 /** Ctrl+C can arrive twice, from the terminal and from npm: `stop` runs once. */
 export const onStopSignal = (stop: () => void): void => {
   let stopping = false;
+  const stopOnce = () => {
+    if (stopping) return;
+    stopping = true;
+    setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS).unref();
+    stop();
+  };
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => {
-      if (stopping) return;
-      stopping = true;
-      setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS).unref();
-      stop();
-    });
+    process.on(signal, stopOnce);
+  }
+  // npm passes a signal on to its shell, and dash dies without passing it here.
+  if (isRunByNpm) {
+    const checkParent = () => process.ppid !== firstParent && stopOnce();
+    setInterval(checkParent, PARENT_CHECK_MS).unref();
   }
 };
