@@ -1,1 +1,100 @@
-export const kit = {};
+import {about} from './about';
+
+export const kit = {
+  ...about,
+  kit: {
+    guides: 'Survival guides',
+    own: 'Be ready',
+    worksOffline: 'Everything here opens without internet.',
+    notStored:
+      'Not saved: this phone refused to store it. Free some space and try again, or it will be lost when the app closes.',
+  },
+  guides: {
+    situation: 'What is happening?',
+    all: 'All',
+    reset: 'Clear ticks',
+    unreviewed:
+      'Written by an AI model from the sources below. No clinician has reviewed it yet. What 999 or the authorities tell you comes first.',
+    sources: 'Sources',
+    lesserSources: 'Less authoritative sources, for some steps',
+  },
+  contacts: {
+    numbers: 'Emergency numbers',
+    numbersHelp: 'Government lines, and other countries',
+    embassies: 'Embassies',
+    inBahrain: '{{service}}, in Bahrain',
+    where: 'Where are you?',
+    places: {
+      bahrain: 'Bahrain',
+      abroad: 'Other countries',
+    },
+    kinds: {
+      emergency: 'Emergency',
+      government: 'Government lines',
+    },
+    shortCodes: 'Numbers without + work only in Bahrain.',
+    onlyThere:
+      'Each number works only inside its own country. In Bahrain, call 999.',
+    notDialled:
+      'None has been tested by calling it. “Unconfirmed” ones rest on weak sources.',
+    opensDialer: 'Opens the dialer',
+    source: 'Source: {{name}}',
+    unconfirmed: 'Unconfirmed',
+    disputed: 'Sources disagree',
+    old: 'From {{year}}, may have changed',
+    notes: {
+      emergencyLine: 'Emergency line',
+      international: 'In its own country: an international call',
+      kurdistan: 'Not checked for the Kurdistan Region',
+      mobile: 'Mobile number',
+      notAmbulance: 'Free. Not an ambulance line',
+      notEmbassy: 'Not an embassy',
+      secondLine: 'Second number',
+    },
+    search: 'Search by country',
+    noMatch: 'No number for that country',
+    noMatchHelp:
+      'Only countries with a sourced number are listed. In danger in Bahrain, call 999.',
+    showAll: 'Show all countries',
+  },
+  checklist: {
+    title: 'Supply checklist',
+    readiness: 'Readiness',
+    ready: '{{share}} ready',
+    ticked: '{{checked}} of {{total}} ticked',
+    empty: 'Add your first item',
+    emptyHelp: 'List what your household needs, and tick what you have.',
+    addItem: 'Add an item',
+    editItem: 'Edit item',
+    edit: 'Edit {{label}}',
+    deleteTitle: 'Delete “{{label}}”?',
+    savedIn: 'Saved under {{category}}',
+    label: 'Item',
+    category: 'Category',
+    clearStarters: 'Clear the starter items',
+    restoreStarters: 'Restore the starter items',
+    categories: {
+      food: 'Water and food',
+      health: 'Health',
+      power: 'Light and contact',
+      papers: 'Papers and money',
+      shelter: 'Shelter and travel',
+      other: 'Other',
+    },
+  },
+  medical: {
+    title: 'Medical profile',
+    summary: 'Blood type, allergies, conditions',
+    notFilledIn: 'Not filled in yet',
+    private:
+      'This stays on this phone. It is never sent to friends or the server.',
+    bloodType: 'Blood type',
+    allergies: 'Allergies',
+    conditions: 'Conditions',
+    unknown: 'Unknown',
+    notGiven: 'Not given',
+    onePerLine: 'Write each on its own line.',
+    show: 'Show to a responder',
+    showHelp: 'Large text, labelled in English and Arabic',
+  },
+};

@@ -1,1 +1,9 @@
-export const kitEntries = {};
+import {checklistEntry} from './checklistSlice';
+import {guideTicksEntry} from './guideTicksSlice';
+import {medicalEntry} from './medicalSlice';
+
+export const kitEntries = {
+  guideTicks: guideTicksEntry,
+  checklist: checklistEntry,
+  medical: medicalEntry,
+};

@@ -1,0 +1,27 @@
+import type {Bilingual} from 'src/helpers/bilingual';
+
+import type {ContactSourceId} from './sources';
+
+export type ContactNote =
+  | 'emergencyLine'
+  | 'international'
+  | 'kurdistan'
+  | 'mobile'
+  | 'notAmbulance'
+  | 'notEmbassy'
+  | 'secondLine';
+
+export type Contact = {
+  name: Bilingual;
+  /** As shown. Without a plus it works only inside `country`. */
+  number: string;
+  kind: 'emergency' | 'government' | 'embassy';
+  /** For an embassy, the country that it represents. */
+  country: string;
+  from: ContactSourceId[];
+  notes?: ContactNote[];
+  /** Other sources give another number, or another owner for this one. */
+  isDisputed?: boolean;
+  /** The year of its only source, when that is old. */
+  asOf?: number;
+};

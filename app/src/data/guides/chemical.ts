@@ -1,0 +1,127 @@
+import type {Guide} from './types';
+
+export const chemical: Guide = {
+  id: 'chemical',
+  title: {en: 'Chemical or gas', ar: 'المواد الكيميائية والغاز'},
+  summary: {
+    en: 'A strange cloud or mist, or a cooking gas leak',
+    ar: 'سحابة أو ضباب غريب، أو تسرّب غاز الطبخ',
+  },
+  caution: {
+    en: 'For chemical gas outside, shut yourself in and go high. For a blast, go low. Cooking gas is the opposite case: get out.',
+    ar: 'عند غاز كيميائي في الخارج أغلق المكان واصعد إلى الأعلى. عند الانفجار انزل إلى الأسفل. أما غاز الطبخ فعلى العكس: اخرج من المكان.',
+  },
+  hasSeparateCases: true,
+  sections: [
+    {
+      title: {en: 'Chemical release', ar: 'تسرّب كيميائي'},
+      steps: [
+        {
+          id: 'stay-or-leave',
+          from: ['READY-C', 'CERT'],
+          en: 'An unusual cloud or mist is a warning. If it is outside, stay in. If it is in your building, get out without passing through it, or get as far from it as you can.',
+          ar: 'السحابة أو الضباب غير المعتاد علامة خطر. إن كان في الخارج فابقَ في الداخل. وإن كان في مبناك فاخرج دون أن تمرّ به، أو ابتعد عنه قدر ما تستطيع.',
+        },
+        {
+          id: 'upwind',
+          from: ['CERT', 'CDC-SIP'],
+          en: 'Caught outdoors? Go inside, or move upwind and uphill, at least 300 to 450 metres away. A car is not airtight and is a last resort.',
+          ar: 'أنت في الخارج؟ ادخل مبنى، أو ابتعد نحو الجهة التي تهبّ منها الريح وإلى مكان أعلى، من 300 إلى 450 مترًا على الأقل. السيارة غير محكمة وهي الحل الأخير.',
+        },
+        {
+          id: 'shut',
+          from: ['OEHHA'],
+          en: 'Staying in? Shut doors and windows. Turn off air conditioning and fans.',
+          ar: 'ستبقى في الداخل؟ أغلق الأبواب والنوافذ. أطفئ المكيّفات والمراوح.',
+        },
+        {
+          id: 'go-high',
+          from: ['OEHHA'],
+          en: 'Go to an inner room on a higher floor. Some gases sink.',
+          ar: 'اصعد إلى غرفة داخلية في طابق أعلى، فبعض الغازات يهبط إلى الأسفل.',
+        },
+        {
+          id: 'seal',
+          from: ['CERT'],
+          en: 'Seal the door, windows and vents with plastic, tape and towels.',
+          ar: 'سُدّ الباب والنوافذ وفتحات التهوية بالبلاستيك والشريط اللاصق والمناشف.',
+        },
+        {
+          id: 'watch-heat',
+          from: ['AYR'],
+          en: 'With the cooling off, watch for heat stroke. If anyone is very hot, dizzy or confused, call 999.',
+          ar: 'مع توقف التبريد انتبه لضربة الشمس. إن ارتفعت حرارة أحد كثيرًا أو أصابه دوار أو تشوّش فاتصل بـ 999.',
+        },
+        {
+          id: 'air-out',
+          from: ['CERT'],
+          en: 'Sealing is usually needed for only a few hours. After the official all-clear, air the place.',
+          ar: 'لا يلزم الإغلاق عادةً إلا بضع ساعات. بعد الإعلان الرسمي عن زوال الخطر هوِّ المكان.',
+        },
+      ],
+    },
+    {
+      title: {en: 'If it touched you', ar: 'إن لامستك المادة'},
+      steps: [
+        {
+          id: 'strip',
+          from: ['CERT'],
+          en: 'Take your clothes off now and put them in a bag. Cut off anything that would go over your head.',
+          ar: 'انزع ملابسك فورًا وضعها في كيس. قُصّ ما يُخلع من فوق الرأس بدل سحبه.',
+        },
+        {
+          id: 'eyes',
+          from: ['OEHHA'],
+          en: 'Rinse your eyes for 15 minutes.',
+          ar: 'اشطف عينيك 15 دقيقة.',
+        },
+        {
+          id: 'skin',
+          from: ['CERT', 'OEHHA'],
+          en: 'Wash your skin for 15 minutes with plenty of cool water and soap. Do not scrub. Pat it dry.',
+          ar: 'اغسل جلدك 15 دقيقة بماء بارد وفير وصابون. لا تفرك. جفّفه بالتربيت.',
+        },
+        {
+          id: 'care',
+          from: ['DENTON'],
+          en: 'Get medical care as soon as it is safe.',
+          ar: 'اطلب الرعاية الطبية حالما يكون ذلك آمنًا.',
+        },
+      ],
+    },
+    {
+      title: {en: 'Cooking gas leak', ar: 'تسرّب غاز الطبخ'},
+      steps: [
+        {
+          id: 'no-spark',
+          from: ['GAS-BH'],
+          en: 'No flames. Do not touch light switches.',
+          ar: 'لا تشعل نارًا. لا تلمس مفاتيح الإضاءة.',
+        },
+        {
+          id: 'regulator',
+          from: ['GAS-KW'],
+          en: 'Close the gas regulator and open the windows.',
+          ar: 'أغلق منظّم الغاز وافتح النوافذ.',
+        },
+        {
+          id: 'get-out',
+          from: ['GAS-BH'],
+          en: 'Leave the building, then call 999.',
+          ar: 'اخرج من المبنى ثم اتصل بـ 999.',
+        },
+      ],
+    },
+    {
+      title: {en: 'Radiation', ar: 'الإشعاع'},
+      steps: [
+        {
+          id: 'radiation',
+          from: ['CERT'],
+          en: 'Go deep inside, to an inner room or a basement. Stay off the top floor.',
+          ar: 'ادخل إلى عمق المبنى، إلى غرفة داخلية أو قبو. تجنّب الطابق الأخير.',
+        },
+      ],
+    },
+  ],
+};

@@ -1,0 +1,36 @@
+import {blackout} from './blackout';
+import {chemical} from './chemical';
+import {firstAid} from './firstAid';
+import {psychological} from './psychological';
+import {reunion} from './reunion';
+import {shelter} from './shelter';
+import {signalling} from './signalling';
+import {GUIDE_SOURCES, type GuideSource} from './sources';
+import type {Guide, GuideId, Step} from './types';
+import {waterAndFood} from './waterAndFood';
+
+export type {Guide, GuideId, Section, Step} from './types';
+
+/** Model-written from the sources that each step names. */
+export const GUIDES: Guide[] = [
+  firstAid,
+  shelter,
+  chemical,
+  waterAndFood,
+  blackout,
+  signalling,
+  reunion,
+  psychological,
+];
+
+export const GUIDES_BY_ID = Object.fromEntries(
+  GUIDES.map(guide => [guide.id, guide]),
+) as Record<GuideId, Guide>;
+
+export const stepsOf = (guide: Guide): Step[] =>
+  guide.sections.flatMap(section => section.steps);
+
+export const sourcesOf = (guides: Guide[]): GuideSource[] =>
+  [...new Set(guides.flatMap(stepsOf).flatMap(step => step.from))].map(
+    id => GUIDE_SOURCES[id],
+  );

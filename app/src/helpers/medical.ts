@@ -1,0 +1,54 @@
+import type {TextRule} from '@safety/core';
+import {z} from 'zod';
+
+export const BLOOD_TYPES = [
+  'A+',
+  'A−',
+  'B+',
+  'B−',
+  'AB+',
+  'AB−',
+  'O+',
+  'O−',
+  'unknown',
+] as const;
+export const MEDICAL_LISTS = ['allergies', 'conditions'] as const;
+export const MEDICAL_LIST_RULE: TextRule = {
+  max: 500,
+  optional: true,
+  multiline: true,
+};
+
+export const medicalProfileSchema = z.object({
+  bloodType: z.enum(BLOOD_TYPES),
+  allergies: z.array(z.string()),
+  conditions: z.array(z.string()),
+});
+export type MedicalProfile = z.infer<typeof medicalProfileSchema>;
+
+/** The profile as typed: each list is one text, an entry a line. */
+export type MedicalForm = Pick<MedicalProfile, 'bloodType'> &
+  Record<(typeof MEDICAL_LISTS)[number], string>;
+
+// Not at commas, which would cut "Diabetes, type 1" in two.
+const toEntries = (text: string): string[] =>
+  text
+    .split('\n')
+    .map(line => line.trim())
+    .filter(Boolean);
+
+export const fromMedicalForm = (form: MedicalForm): MedicalProfile => ({
+  bloodType: form.bloodType,
+  allergies: toEntries(form.allergies),
+  conditions: toEntries(form.conditions),
+});
+
+export const toMedicalForm = (profile: MedicalProfile): MedicalForm => ({
+  bloodType: profile.bloodType,
+  allergies: profile.allergies.join('\n'),
+  conditions: profile.conditions.join('\n'),
+});
+
+export const isFilledIn = (profile: MedicalProfile): boolean =>
+  profile.bloodType !== 'unknown' ||
+  MEDICAL_LISTS.some(list => profile[list].length > 0);

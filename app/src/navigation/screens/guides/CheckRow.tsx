@@ -1,0 +1,60 @@
+import type {FC, ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Icon} from 'src/components/ui/Icon';
+import {Text} from 'src/components/ui/Text';
+import {useTheme} from 'src/contexts/ThemeContext';
+
+type Props = {
+  label: string;
+  isChecked: boolean;
+  onToggle(): void;
+  /** A step's place in its section. */
+  number?: number;
+  /** A control of its own, beside the row. */
+  end?: ReactNode;
+};
+
+/** Ticked text stays fully legible, since a step may be needed again. */
+export const CheckRow: FC<Props> = ({
+  label,
+  isChecked,
+  onToggle,
+  number,
+  end,
+}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.frame, {borderBottomColor: colors.divider}]}>
+      <Pressable
+        role="checkbox"
+        aria-checked={isChecked}
+        onPress={() => onToggle()}
+        style={({pressed}) => [
+          styles.target,
+          pressed && {backgroundColor: colors.pressed},
+        ]}>
+        <Icon
+          name={isChecked ? 'checkbox' : 'square-outline'}
+          color={isChecked ? 'accent' : 'edge'}
+        />
+        <Text color={isChecked ? 'muted' : 'text'} style={styles.label}>
+          {number !== undefined && <Text weight="700">{`${number}.  `}</Text>}
+          {label}
+        </Text>
+      </Pressable>
+      {end}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1},
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 12,
+    paddingVertical: 14,
+  },
+  label: {flex: 1},
+});

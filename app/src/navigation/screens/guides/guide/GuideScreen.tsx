@@ -1,0 +1,86 @@
+import {type FC, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from 'src/components/buttons/Button';
+import {PillGroup} from 'src/components/pill/PillGroup';
+import {Banner} from 'src/components/ui/Banner';
+import {Screen} from 'src/components/ui/Screen';
+import {Text} from 'src/components/ui/Text';
+import {GUIDES_BY_ID} from 'src/data/guides';
+import {localized} from 'src/helpers/bilingual';
+import {useKeep} from 'src/hooks/kit/useKeep';
+import {EMERGENCY_NUMBER, useDial} from 'src/hooks/system/useDial';
+import type {ScreenProps} from 'src/navigation/routes';
+import {useAppSelector} from 'src/redux/hooks';
+import {
+  guideReset,
+  selectTickedStepIds,
+  stepToggled,
+} from 'src/redux/kit/guideTicksSlice';
+
+import {NotStoredBanner} from '../NotStoredBanner';
+import {GuideSection} from './GuideSection';
+import {GuideSources} from './GuideSources';
+
+const ALL = -1;
+
+export const GuideScreen: FC<ScreenProps<'Guide'>> = ({route}) => {
+  const {guideId} = route.params;
+  const guide = GUIDES_BY_ID[guideId];
+  const {t} = useTranslation();
+  const dial = useDial();
+  const {keep, error} = useKeep('guideTicks');
+  const tickedIds = useAppSelector(state =>
+    selectTickedStepIds(state, guideId),
+  );
+  const [chosen, setChosen] = useState(ALL);
+  const titles = guide.sections.map(({title}) => localized(title));
+
+  return (
+    <Screen
+      title={localized(guide.title)}
+      banner={<NotStoredBanner error={error} />}
+      action={
+        <Button
+          isCompact
+          look="danger"
+          label={t('action.call999')}
+          onPress={() => void dial(EMERGENCY_NUMBER)}
+        />
+      }>
+      {guide.caution && <Banner message={localized(guide.caution)} />}
+      {guide.hasSeparateCases && (
+        <PillGroup
+          label={t('guides.situation')}
+          values={[ALL, ...titles.keys()]}
+          selected={chosen}
+          labelOf={index => titles[index] ?? t('guides.all')}
+          onSelect={index => setChosen(index)}
+        />
+      )}
+      {guide.sections
+        .filter((_, index) => chosen === ALL || chosen === index)
+        .map(section => (
+          <GuideSection
+            key={section.title.en}
+            section={section}
+            tickedIds={tickedIds}
+            onToggle={stepId => void keep(stepToggled({guideId, stepId}))}
+          />
+        ))}
+      <Button
+        look="outline"
+        icon="refresh"
+        label={t('guides.reset')}
+        isDisabled={tickedIds.length === 0}
+        onPress={() => void keep(guideReset(guideId))}
+      />
+      <View>
+        <Text variant="help" color="secondary">
+          {t('guides.unreviewed')}
+        </Text>
+        <GuideSources guides={[guide]} />
+      </View>
+    </Screen>
+  );
+};
