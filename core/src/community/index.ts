@@ -1,2 +1,6 @@
-export type CommunityServerEvents = Record<never, never>;
-export type CommunityClientEvents = Record<never, never>;
+export * from './coordinates.ts';
+export * from './events.ts';
+export * from './lists.ts';
+export * from './news.ts';
+export * from './shelters.ts';
+export * from './threads.ts';

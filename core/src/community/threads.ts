@@ -1,0 +1,89 @@
+import {z} from 'zod';
+
+import {LIMITS} from '../limits.ts';
+import {idSchema, timeSchema, versionSchema} from '../schemas/common.ts';
+import {type TextRule, userText} from '../text.ts';
+import {
+  CREATION_FIELDS,
+  EDIT_FIELDS,
+  entrySchema,
+  nextPageSchema,
+  pageQuerySchema,
+} from './lists.ts';
+
+export const THREAD_TITLE_RULE: TextRule = {max: LIMITS.threadTitleLength};
+export const MESSAGE_RULE: TextRule = {
+  max: LIMITS.messageLength,
+  multiline: true,
+};
+
+export const threadSchema = entrySchema.extend({
+  title: z.string(),
+  articleId: idSchema.nullable(),
+  locked: z.boolean(),
+  createdAt: timeSchema,
+});
+export type Thread = z.infer<typeof threadSchema>;
+
+export const threadQuerySchema = pageQuerySchema.extend({
+  articleId: idSchema.optional(),
+});
+export type ThreadQuery = z.infer<typeof threadQuerySchema>;
+
+export const threadListSchema = z.object({
+  threads: z.array(threadSchema),
+  next: nextPageSchema,
+});
+export type ThreadList = z.infer<typeof threadListSchema>;
+
+export const threadFieldsSchema = z.object({
+  title: userText(THREAD_TITLE_RULE),
+  articleId: idSchema.nullable().default(null),
+  locked: z.boolean().default(false),
+});
+export type ThreadFields = z.infer<typeof threadFieldsSchema>;
+
+export const newThreadSchema = threadFieldsSchema.extend(CREATION_FIELDS);
+export const threadEditSchema = threadFieldsSchema.extend(EDIT_FIELDS);
+
+export const messageSchema = entrySchema.extend({
+  threadId: idSchema,
+  authorId: idSchema,
+  authorName: z.string(),
+  /** Anyone can call themselves "Admin", so the role is told apart from the name. */
+  byAdmin: z.boolean(),
+  text: z.string(),
+  sentAt: timeSchema,
+  hidden: z.boolean(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const messageListSchema = z.object({
+  messages: z.array(messageSchema),
+  next: nextPageSchema,
+});
+export type MessageList = z.infer<typeof messageListSchema>;
+
+export const newMessageSchema = z.object({
+  id: idSchema,
+  text: userText(MESSAGE_RULE),
+});
+export type NewMessage = z.infer<typeof newMessageSchema>;
+
+export const reportedMessageSchema = messageSchema.extend({
+  threadTitle: z.string(),
+  reportCount: z.number(),
+});
+export type ReportedMessage = z.infer<typeof reportedMessageSchema>;
+
+export const moderationQueueSchema = z.object({
+  messages: z.array(reportedMessageSchema),
+  next: nextPageSchema,
+});
+export type ModerationQueue = z.infer<typeof moderationQueueSchema>;
+
+export const verdictSchema = z.object({
+  verdict: z.enum(['restore', 'remove']),
+  version: versionSchema,
+});
+export type Verdict = z.infer<typeof verdictSchema>;

@@ -1,0 +1,71 @@
+import {sql} from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import {ownerId} from '../account/tables.ts';
+import {entryColumns} from '../admin/columns.ts';
+import {instant} from '../db/columns.ts';
+import {articles} from '../news/tables.ts';
+
+export const threads = pgTable(
+  'threads',
+  {
+    ...entryColumns(),
+    articleId: uuid().references(() => articles.id, {onDelete: 'set null'}),
+    title: text().notNull(),
+    locked: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    index().on(table.position),
+    index().on(table.articleId, table.position),
+  ],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    ...entryColumns(),
+    threadId: uuid()
+      .notNull()
+      .references(() => threads.id, {onDelete: 'cascade'}),
+    authorId: ownerId(),
+    text: text().notNull(),
+    sentAt: instant().notNull(),
+    /** A removed one keeps its row without its text, so a retry cannot bring it back. */
+    state: text()
+      .$type<'visible' | 'hidden' | 'removed'>()
+      .notNull()
+      .default('visible'),
+  },
+  table => [
+    index().on(table.threadId, table.position),
+    index().on(table.authorId),
+    index()
+      .on(table.position)
+      .where(sql`${table.state} = 'hidden'`),
+  ],
+);
+
+export const reports = pgTable(
+  'reports',
+  {
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id, {onDelete: 'cascade'}),
+    reporterId: ownerId(),
+    createdAt: instant().notNull(),
+    /** Set by a restore, so that the same people cannot hide the message again. */
+    dismissed: boolean().notNull().default(false),
+  },
+  table => [
+    primaryKey({columns: [table.messageId, table.reporterId]}),
+    index().on(table.reporterId),
+  ],
+);
