@@ -21,11 +21,12 @@ const format = (
 export const clockText = (at: number): string =>
   format(at, 'en-GB', {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'});
 
-const midnightBefore = (at: number) => new Date(at).setHours(0, 0, 0, 0);
+export const dayStart = (at: number): number =>
+  new Date(at).setHours(0, 0, 0, 0);
 
 /** "today", "tomorrow", "yesterday" or the date. */
 export const dayText = (at: number, now: number): string => {
-  const days = Math.round((midnightBefore(at) - midnightBefore(now)) / DAY);
+  const days = Math.round((dayStart(at) - dayStart(now)) / DAY);
   if (days === 0) return i18n.t('time.today');
   if (days === 1) return i18n.t('time.tomorrow');
   if (days === -1) return i18n.t('time.yesterday');
@@ -35,7 +36,7 @@ export const dayText = (at: number, now: number): string => {
 
 /** "17:20", or with its day when that is not today. */
 export const momentText = (at: number, now: number): string =>
-  midnightBefore(at) === midnightBefore(now)
+  dayStart(at) === dayStart(now)
     ? clockText(at)
     : i18n.t('time.onDay', {time: clockText(at), day: dayText(at, now)});
 

@@ -25,10 +25,10 @@ export const currentLanguage = (): Language =>
   i18n.language === 'ar' ? 'ar' : 'en';
 
 /** Stops a name, code or time from reordering the sentence around it. */
-export const isolate = (text: string): string =>
-  currentLanguage() === 'ar' || RIGHT_TO_LEFT_LETTER.test(text)
-    ? `\u2068${text}\u2069`
-    : text;
+export const isolate = (text: string): string => {
+  if (RIGHT_TO_LEFT_LETTER.test(text)) return `\u2067${text}\u2069`;
+  return currentLanguage() === 'ar' ? `\u2066${text}\u2069` : text;
+};
 
 export const pickLanguage = (phoneLanguages: string[]): Language =>
   phoneLanguages.find((code): code is Language =>

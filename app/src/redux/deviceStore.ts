@@ -1,6 +1,8 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+import {type Capabilities, capabilitiesSchema} from '@safety/core';
 import type {Language} from 'src/i18n';
 import type {KeyValueStorage} from 'src/services/types';
+import {z} from 'zod';
 
 import {
   type PersistedStore,
@@ -34,15 +36,38 @@ const phone = createSlice({
   },
 });
 
+const serverSchema = z.object({
+  capabilities: capabilitiesSchema.nullable(),
+  /** Lets a trial's own person sign back in. */
+  trialSubject: z.string().nullable(),
+});
+type ServerState = z.infer<typeof serverSchema>;
+
+const server = createSlice({
+  name: 'server',
+  initialState: {capabilities: null, trialSubject: null} as ServerState,
+  reducers: {
+    capabilitiesFetched(state, {payload}: PayloadAction<Capabilities>) {
+      state.capabilities = payload;
+    },
+    trialSubjectChanged(state, {payload}: PayloadAction<string | null>) {
+      state.trialSubject = payload;
+    },
+  },
+});
+
+export const {capabilitiesFetched, trialSubjectChanged} = server.actions;
 export const {sessionChanged} = session.actions;
 export const {languageChosen, clockOffsetMeasured} = phone.actions;
 
 const entries = {
   session: {reducer: session.reducer, keep: 'own'},
   phone: {reducer: phone.reducer, keep: 'own'},
+  server: {reducer: server.reducer, keep: 'own', schema: serverSchema},
 } as const;
 
-export type DeviceStore = PersistedStore<StateOf<typeof entries>>;
+export type DeviceState = StateOf<typeof entries>;
+export type DeviceStore = PersistedStore<DeviceState>;
 
 /** The little that belongs to the phone and not to an account. */
 export const createDeviceStore = (storage: KeyValueStorage): DeviceStore =>

@@ -9,6 +9,7 @@ import {
   clockOffsetMeasured,
   createDeviceStore,
   sessionChanged,
+  trialSubjectChanged,
 } from 'src/redux/deviceStore';
 import {profileReceived} from 'src/redux/meSlice';
 import {
@@ -179,6 +180,7 @@ export const createRuntime = (services: Services): Runtime => {
       if (auth.name !== 'signedIn') return;
       const {account} = auth;
       await deleteAccount(account.http);
+      device.dispatch(trialSubjectChanged(null));
       await leave(account, ALL_SLICES);
       // The server's own 401 may have ended the session first, erasing less.
       await eraseSlices(storage, account.accountId, ALL_SLICES);

@@ -5,7 +5,7 @@ export const RADIUS = {field: 12, card: 16, round: 999};
 export const LARGE_TEXT_SCALE = 1.4;
 
 export const TYPE = {
-  display: {size: 40, line: 48, weight: '600'},
+  display: {size: 36, line: 46, weight: '600'},
   title: {size: 24, line: 31, weight: '600'},
   heading: {size: 18, line: 26, weight: '600'},
   body: {size: 16, line: 23, weight: '400'},

@@ -22,8 +22,8 @@ export const SwitchRow: FC<Props> = ({isOn, onChange, ...row}) => {
           <Switch
             value={isOn}
             trackColor={{false: colors.edge, true: colors.accent}}
-            thumbColor={colors.raised}
-            {...{activeThumbColor: colors.raised}}
+            thumbColor={colors.knob}
+            {...{activeThumbColor: colors.knob}}
           />
         </View>
       }
@@ -31,5 +31,4 @@ export const SwitchRow: FC<Props> = ({isOn, onChange, ...row}) => {
   );
 };
 
-// The browser's switch draws its thumb outside the track when mirrored.
 const styles = StyleSheet.create({drawn: {pointerEvents: 'none'}});

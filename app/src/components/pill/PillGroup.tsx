@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {GUTTER} from 'src/theme';
 
 import {Pill} from './Pill';
 
@@ -7,10 +9,12 @@ type Props<Value> = {
   /** Names the choice for screen readers. */
   label: string;
   values: readonly Value[];
-  selected: Value | null;
-  labelOf(value: Value): string;
-  onSelect(value: Value): void;
+  selected: NoInfer<Value> | null;
+  labelOf(value: NoInfer<Value>): string;
+  onSelect(value: NoInfer<Value>): void;
   isStretched?: boolean;
+  /** One line that scrolls, so that a longer label moves nothing below it. */
+  isScrolling?: boolean;
 };
 
 export const PillGroup = <Value extends string | number>({
@@ -20,20 +24,36 @@ export const PillGroup = <Value extends string | number>({
   labelOf,
   onSelect,
   isStretched,
-}: Props<Value>): ReactElement => (
-  <View role="radiogroup" aria-label={label} style={styles.group}>
-    {values.map(value => (
-      <Pill
-        key={value}
-        label={labelOf(value)}
-        isSelected={value === selected}
-        isStretched={isStretched}
-        onPress={() => onSelect(value)}
-      />
-    ))}
-  </View>
-);
+  isScrolling,
+}: Props<Value>): ReactElement => {
+  const {isLargeText} = useTheme();
+  const pills = (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {values.map(value => (
+        <Pill
+          key={value}
+          label={labelOf(value)}
+          isSelected={value === selected}
+          isStretched={isStretched}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+    </View>
+  );
+  if (!isScrolling || isLargeText) return pills;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.edgeToEdge}
+      contentContainerStyle={styles.inset}>
+      {pills}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  edgeToEdge: {marginHorizontal: -GUTTER},
+  inset: {paddingHorizontal: GUTTER},
 });

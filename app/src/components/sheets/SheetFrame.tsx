@@ -1,9 +1,12 @@
-import {type FC, type PropsWithChildren, useEffect} from 'react';
+import {type FC, type PropsWithChildren, useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
+import {IconButton} from 'src/components/buttons/IconButton';
 import {Text} from 'src/components/ui/Text';
 import {useSheets} from 'src/contexts/SheetContext';
+
+import {SheetRewindContext} from './SheetHost';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -12,7 +15,8 @@ type Props = PropsWithChildren<{
   hasTypedText?: boolean;
   /** Replaces "Cancel" at the foot. */
   closeLabel?: string;
-  onClose?(): void;
+  /** Makes it a step within a sheet, which leads back rather than closing. */
+  onBack?(): void;
 }>;
 
 /** What every sheet has: a title, a line of help, its content and a way out. */
@@ -21,11 +25,13 @@ export const SheetFrame: FC<Props> = ({
   help,
   hasTypedText = false,
   closeLabel,
-  onClose,
+  onBack,
   children,
 }) => {
   const {t} = useTranslation();
   const {closeSheet, setPinned} = useSheets();
+  const rewind = useContext(SheetRewindContext);
+  useEffect(() => void rewind(), [rewind]);
   useEffect(() => {
     setPinned(hasTypedText);
     return () => setPinned(false);
@@ -34,28 +40,40 @@ export const SheetFrame: FC<Props> = ({
   return (
     <View role="dialog" aria-modal aria-label={title}>
       <View style={styles.body}>
-        <View style={styles.heading}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {help && (
-            <Text variant="help" color="muted">
-              {help}
-            </Text>
+        <View style={styles.top}>
+          {onBack && (
+            <IconButton
+              icon="chevron-back"
+              label={t('action.back')}
+              onPress={onBack}
+            />
           )}
+          <View style={styles.heading}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {help && (
+              <Text variant="help" color="muted">
+                {help}
+              </Text>
+            )}
+          </View>
         </View>
         {children}
       </View>
-      <Button
-        look="text"
-        label={closeLabel ?? t('action.cancel')}
-        onPress={onClose ?? closeSheet}
-      />
+      {!onBack && (
+        <Button
+          look="text"
+          label={closeLabel ?? t('action.cancel')}
+          onPress={closeSheet}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   body: {gap: 14, paddingBottom: 4},
-  heading: {gap: 2},
+  top: {flexDirection: 'row', alignItems: 'center'},
+  heading: {flex: 1, gap: 2},
 });

@@ -1,5 +1,14 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import type {FC, PropsWithChildren} from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {
+  type FC,
+  type PropsWithChildren,
+  createContext,
+  useCallback,
+  useRef,
+} from 'react';
 import {Pressable, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from 'src/contexts/ThemeContext';
@@ -8,6 +17,9 @@ import {GUTTER} from 'src/theme';
 const TOP_GAP = 32;
 const SLIDE = {duration: 180};
 
+/** Lets a sheet's next step start at the top. */
+export const SheetRewindContext = createContext(() => {});
+
 type Props = PropsWithChildren<{isPinned: boolean; onClose(): void}>;
 
 /** The bottom sheet itself, as tall as its content. */
@@ -15,6 +27,11 @@ export const SheetHost: FC<Props> = ({isPinned, onClose, children}) => {
   const {colors} = useTheme();
   const {top, bottom} = useSafeAreaInsets();
   const {height} = useWindowDimensions();
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const rewind = useCallback(
+    () => scroller.current?.scrollTo({y: 0, animated: false}),
+    [],
+  );
   return (
     <>
       <Pressable
@@ -38,9 +55,10 @@ export const SheetHost: FC<Props> = ({isPinned, onClose, children}) => {
         backgroundComponent={Surface}
         handleComponent={Handle}>
         <BottomSheetScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, {paddingBottom: bottom + 8}]}>
-          {children}
+          <SheetRewindContext value={rewind}>{children}</SheetRewindContext>
         </BottomSheetScrollView>
       </BottomSheet>
     </>
@@ -64,7 +82,7 @@ const Handle: FC = () => {
   const {colors} = useTheme();
   return (
     <View style={styles.handle}>
-      <View style={[styles.grip, {backgroundColor: colors.onAlert}]} />
+      <View style={[styles.grip, {backgroundColor: colors.knob}]} />
     </View>
   );
 };

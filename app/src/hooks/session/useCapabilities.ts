@@ -2,24 +2,29 @@ import type {Capabilities} from '@safety/core';
 import {useEffect, useState} from 'react';
 import {getCapabilities} from 'src/apis/session';
 import {useRuntime} from 'src/contexts/RuntimeContext';
+import {capabilitiesFetched} from 'src/redux/deviceStore';
 import {createJob} from 'src/sync/job';
 
-/** What the server offers. Keeps asking until it answers. */
+import {useDeviceSelector} from './useDeviceSelector';
+
+/** What the server offers: the last answer at once, while it asks again. */
 export const useCapabilities = (): Capabilities | 'loading' | 'unreachable' => {
-  const {publicHttp} = useRuntime();
-  const [capabilities, setCapabilities] =
-    useState<ReturnType<typeof useCapabilities>>('loading');
+  const {publicHttp, device} = useRuntime();
+  const capabilities = useDeviceSelector(state => state.server.capabilities);
+  const [hasFailed, setFailed] = useState(false);
 
   useEffect(() => {
-    const job = createJob(() =>
-      getCapabilities(publicHttp).then(setCapabilities, (error: unknown) => {
-        setCapabilities('unreachable');
+    const job = createJob(async () => {
+      try {
+        device.dispatch(capabilitiesFetched(await getCapabilities(publicHttp)));
+      } catch (error) {
+        setFailed(true);
         throw error;
-      }),
-    );
+      }
+    });
     void job.run();
     return () => void job.stop();
-  }, [publicHttp]);
+  }, [publicHttp, device]);
 
-  return capabilities;
+  return capabilities ?? (hasFailed ? 'unreachable' : 'loading');
 };

@@ -11,7 +11,6 @@ export const checkIn = {
     wasDue: 'كان الموعد {{time}}',
     wasSleeping: 'كان وضع النوم حتى {{time}}',
     alertRaised: 'أُطلق {{ago}}',
-    left: 'ينتهي بعد {{span}}',
     sending: 'جارٍ الإرسال',
     sent: 'يرى أصدقاؤك هذا',
     sentNoFriends: 'تم الحفظ. أضف صديقًا ليراه',
@@ -43,6 +42,8 @@ export const checkIn = {
     },
     sleepHelpOpenOnly:
       'يرى أصدقاؤك أنك تستريح. لا تصل نداءاتهم إلى هذا الهاتف إلا والتطبيق مفتوح.',
+    sleepHelpMuted:
+      'يرى أصدقاؤك أنك تستريح. الإشعارات متوقفة، فلن توقظك نداءاتهم.',
     duration: 'المدة',
     nextBy: 'التسجيل القادم قبل {{time}}',
     reminderAt: 'التذكير عند {{time}}',
@@ -58,6 +59,7 @@ export const checkIn = {
     prompt: 'إن انقطعت أخباري فقد يكون السبب…',
     examples: 'البطارية ضعيفة، الشبكة ضعيفة، في العمل',
     said: 'السبب المذكور: {{reason}}',
+    shown: 'يرى أصدقاؤك هذا السبب',
     noNotice: 'لن يصل أصدقاءك إشعار إذا انتهى هذا المؤقت.',
     low_battery: 'البطارية ضعيفة',
     poor_signal: 'الشبكة ضعيفة',
@@ -74,7 +76,8 @@ export const checkIn = {
     lastTime: 'مدينتك السابقة. جارٍ التحقق…',
     askLocation: 'سيطلب هاتفك إذن الموقع لتحديد مدينتك',
     choose: 'اختر مدينتك',
-    search: 'ابحث عن مدينة أو دولة',
+    search: 'المدينة أو الدولة',
+    previous: 'آخر تسجيل لك',
     bestGuess: 'الأرجح',
     why: {
       chosen: 'تُشارك المدينة فقط.',

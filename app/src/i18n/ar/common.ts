@@ -22,6 +22,7 @@ export const common = {
     call999: 'اتصل بـ 999',
   },
   copied: 'تم النسخ',
+  notCopied: 'تعذّر النسخ. حدّد النص يدويًا.',
   saved: 'تم الحفظ',
   loading: 'جارٍ التحميل',
   cannotOpen: 'تعذّر فتح ذلك على هذا الهاتف.',

@@ -62,6 +62,7 @@ export const friends = {
     noMatchBody: 'جرّب اسمًا آخر أو تصفية أخرى.',
     showAll: 'عرض الجميع',
     never: 'لا تسجيل بعد',
+    lastHeard: 'آخر تسجيل {{time}}',
     alertAgo: 'نداء {{ago}}',
     alertNotResolved: 'النداء لم يُنهَ',
     mayHaveCheckedIn: 'ربما وصل تسجيل بعد آخر تحديث',
@@ -95,7 +96,7 @@ export const friends = {
   addFriend: {
     myCode: 'رمزك',
     myCodeHelp: 'اقرأه لصديقك أو أرسله. يمكن لعدة أشخاص استخدامه قبل أن يتغيّر.',
-    changesIn: 'رمز جديد بعد {{seconds}} ث',
+    secondsLeft: 'الثواني المتبقية قبل تغيّر الرمز',
     copy: 'نسخ الرمز',
     theirCode: 'رمز صديقك',
     theirCodeHelp: 'كل من تضيفه يرى حالتك ومدينتك.',

@@ -22,6 +22,7 @@ export const common = {
     call999: 'Call 999',
   },
   copied: 'Copied',
+  notCopied: 'Could not copy. Select the text instead.',
   saved: 'Saved',
   loading: 'Loading',
   cannotOpen: 'This phone could not open that.',

@@ -38,6 +38,7 @@ export const friends = {
     noMatchBody: 'Try another name or filter.',
     showAll: 'Show everyone',
     never: 'No check-in yet',
+    lastHeard: 'last heard {{time}}',
     alertAgo: 'alert {{ago}}',
     alertNotResolved: 'alert not resolved',
     mayHaveCheckedIn: 'may have checked in since',
@@ -73,7 +74,7 @@ export const friends = {
     myCode: 'Your code',
     myCodeHelp:
       'Read it out or send it. Several people can use it before it changes.',
-    changesIn: 'New code in {{seconds}} s',
+    secondsLeft: 'Seconds until the code changes',
     copy: 'Copy code',
     theirCode: 'Friend’s code',
     theirCodeHelp: 'Anyone you connect with sees your status and city.',

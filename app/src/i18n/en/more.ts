@@ -74,7 +74,7 @@ export const more = {
     background: {
       title: 'In the background',
       service:
-        'A background connection lets alerts ring while the app is closed. Open the app once after restarting the phone.',
+        'A background connection lets alerts ring while the app is closed. It stops when the phone restarts or the system ends the app, until you next open it.',
       serviceOff:
         'The background connection is off. Alerts arrive only while the app is open.',
       'open-tab':

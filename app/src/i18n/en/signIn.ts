@@ -17,6 +17,7 @@ export const signIn = {
       title: 'Trial server',
       help: 'To be two people at once, open this address in a second window. Each window signs in by itself.',
       newPerson: 'Start as a new person',
+      again: 'Sign back in as before',
       samples: 'Or be a sample person',
     },
   },

@@ -1,0 +1,29 @@
+import type {FC} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Page} from 'src/components/ui/Page';
+import {RuntimeContext} from 'src/contexts/RuntimeContext';
+import {ThemeProvider} from 'src/contexts/ThemeContext';
+import {ToastProvider} from 'src/contexts/ToastContext';
+import {i18n} from 'src/i18n';
+import {RootNavigator} from 'src/navigation/RootNavigator';
+import type {Runtime} from 'src/sync/runtime';
+
+export const App: FC<{runtime: Runtime}> = ({runtime}) => (
+  <SafeAreaProvider>
+    <GestureHandlerRootView>
+      <RuntimeContext value={runtime}>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider>
+            <Page>
+              <ToastProvider>
+                <RootNavigator />
+              </ToastProvider>
+            </Page>
+          </ThemeProvider>
+        </I18nextProvider>
+      </RuntimeContext>
+    </GestureHandlerRootView>
+  </SafeAreaProvider>
+);

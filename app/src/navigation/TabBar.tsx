@@ -1,0 +1,135 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {type FC, useContext} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Icon} from 'src/components/ui/Icon';
+import {Text} from 'src/components/ui/Text';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {FILTERS} from 'src/helpers/overview';
+import {useOverview} from 'src/hooks/friends/useOverview';
+import {RADIUS} from 'src/theme';
+
+import {TabBarSurface} from './TabBarSurface';
+import type {TabRoutes} from './routes';
+
+const ICONS = {
+  Home: 'home',
+  Friends: 'people',
+  Map: 'map',
+  Guides: 'book',
+  More: 'menu',
+} as const;
+
+type TabProps = {
+  name: keyof TabRoutes;
+  isActive: boolean;
+  onPress(): void;
+  badge?: {count: number; isAlert: boolean};
+};
+
+const Tab: FC<TabProps> = ({name, isActive, onPress, badge}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const color = isActive ? 'accent' : 'muted';
+  const label = t(`tabs.${name}`);
+  const spoken = badge && t('friends.badge', {count: badge.count});
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={spoken ? label + t('friends.comma') + spoken : label}
+      onPress={onPress}
+      style={({pressed}) => [styles.tab, pressed && styles.pressed]}>
+      <View>
+        <Icon
+          name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
+          size={26}
+          color={color}
+        />
+        {badge && (
+          <View
+            style={[
+              styles.badge,
+              {backgroundColor: badge.isAlert ? colors.alert : colors.overdue},
+            ]}>
+            <Text
+              variant="caption"
+              weight="700"
+              color={badge.isAlert ? 'onAlert' : 'page'}
+              maxFontSizeMultiplier={1}>
+              {badge.count}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        weight={isActive ? '600' : '400'}
+        color={color}
+        maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+};
+
+const FriendsTab: FC<TabProps> = props => {
+  const worrying = useOverview().filter(FILTERS.attention);
+  const badge = worrying[0] && {
+    count: worrying.length,
+    isAlert: worrying[0].status === 'alert',
+  };
+  return <Tab {...props} badge={badge} />;
+};
+
+export const TabBar: FC<BottomTabBarProps> = ({state, navigation, insets}) => {
+  const {colors} = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      role="tablist"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[
+        styles.bar,
+        {paddingBottom: insets.bottom, borderTopColor: colors.divider},
+      ]}>
+      <TabBarSurface />
+      {state.routes.map(({key, name}, index) => {
+        const Item = name === 'Friends' ? FriendsTab : Tab;
+        return (
+          <Item
+            key={key}
+            name={name as keyof TabRoutes}
+            isActive={index === state.index}
+            onPress={() => navigation.navigate(name)}
+          />
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    bottom: 0,
+    start: 0,
+    end: 0,
+    flexDirection: 'row',
+    borderTopWidth: 1,
+  },
+  tab: {flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center'},
+  pressed: {opacity: 0.6},
+  badge: {
+    position: 'absolute',
+    top: -3,
+    start: 18,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.round,
+  },
+});

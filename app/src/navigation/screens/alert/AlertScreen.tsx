@@ -1,0 +1,144 @@
+import {MINUTE, type ReceivedAlert} from '@safety/core';
+import {StatusBar} from 'expo-status-bar';
+import {type FC, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button} from 'src/components/buttons/Button';
+import {Banner} from 'src/components/ui/Banner';
+import {Icon} from 'src/components/ui/Icon';
+import {Row} from 'src/components/ui/Row';
+import {Text} from 'src/components/ui/Text';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {regionText} from 'src/helpers/regionText';
+import {agoText, momentText} from 'src/helpers/timeText';
+import {useClockValue} from 'src/hooks/system/useClockValue';
+import {useDial} from 'src/hooks/system/useDial';
+import {isolate} from 'src/i18n';
+import {useAppSelector} from 'src/redux/hooks';
+import {selectNameOf} from 'src/redux/nicknamesSlice';
+import {GUTTER, RADIUS} from 'src/theme';
+
+/** A tap meant for what was on screen before must not dismiss an alert unread. */
+const TAP_GUARD_MS = 600;
+
+const Facts: FC<{alert: ReceivedAlert}> = ({alert}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const now = useClockValue(at => Math.ceil(at / 10_000) * 10_000);
+  const moment = (iso: string) => momentText(Date.parse(iso), now);
+  const ago = (iso: string) => agoText(Date.parse(iso), now);
+  const {note, regionAt, tappedAt, createdAt, resolvedAt} = alert;
+  const isDelayed = Date.parse(createdAt) - Date.parse(tappedAt) >= MINUTE;
+
+  return (
+    <View style={[styles.facts, {backgroundColor: colors.page}]}>
+      {resolvedAt && (
+        <Banner
+          tone="plain"
+          icon="checkmark-circle"
+          message={t('alert.resolved', {time: moment(resolvedAt)})}
+        />
+      )}
+      {note && <Row icon="chatbubble-ellipses-outline" title={isolate(note)} />}
+      <Row
+        icon="location-outline"
+        title={regionText(alert, {withCountry: true})}
+        detail={regionAt && t('alert.regionAge', {ago: ago(regionAt)})}
+      />
+      <Row
+        icon="time-outline"
+        title={`${moment(tappedAt)} · ${ago(tappedAt)}`}
+        detail={
+          isDelayed ? t('alert.delayed', {time: moment(createdAt)}) : null
+        }
+      />
+    </View>
+  );
+};
+
+type Props = {alert: ReceivedAlert; othersWaiting: number; onDismiss(): void};
+
+export const AlertScreen: FC<Props> = ({alert, othersWaiting, onDismiss}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {top, bottom} = useSafeAreaInsets();
+  const dial = useDial();
+  const [isGuarded, setGuarded] = useState(!alert.seenAt);
+  const {senderId, senderName, senderPhone} = alert;
+  const name = useAppSelector(state =>
+    selectNameOf(state, senderId, senderName),
+  );
+  const headline = t('notifications.alert', {name});
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(headline);
+    const timer = setTimeout(() => setGuarded(false), TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [headline]);
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={headline}
+      style={[
+        styles.screen,
+        {backgroundColor: colors.alert, paddingTop: top, paddingBottom: bottom},
+      ]}>
+      <StatusBar style="light" />
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <Icon name="warning" size={64} color="onAlert" />
+          <Text role="heading" isCentered variant="heading" color="onAlert">
+            {t('alert.title')}
+          </Text>
+          <Text
+            isCentered
+            variant="display"
+            color="onAlert"
+            maxFontSizeMultiplier={1.2}>
+            {isolate(name)}
+          </Text>
+          {othersWaiting > 0 && (
+            <Text variant="label" weight="500" color="onAlert">
+              {t('alert.position', {total: othersWaiting + 1})}
+            </Text>
+          )}
+        </View>
+        <Facts alert={alert} />
+      </ScrollView>
+      <View style={styles.actions}>
+        {senderPhone && (
+          <Button
+            look="onAlert"
+            icon="call"
+            label={t('alert.call')}
+            onPress={() => dial(senderPhone)}
+          />
+        )}
+        <Button
+          look={senderPhone ? 'onAlertOutline' : 'onAlert'}
+          label={t(alert.seenAt ? 'action.close' : 'alert.markSeen')}
+          isDisabled={isGuarded}
+          onPress={onDismiss}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  content: {flexGrow: 1, justifyContent: 'center', gap: 24, padding: GUTTER},
+  heading: {alignItems: 'center', gap: 4},
+  facts: {padding: GUTTER, borderRadius: RADIUS.card},
+  actions: {gap: 12, padding: GUTTER},
+});

@@ -1,0 +1,180 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {type FC, useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Spinner} from 'src/components/indicators/Spinner';
+import {SearchField} from 'src/components/input/SearchField';
+import {PillGroup} from 'src/components/pill/PillGroup';
+import {Banner} from 'src/components/ui/Banner';
+import {EmptyState} from 'src/components/ui/EmptyState';
+import {useBottomSpace} from 'src/components/ui/Screen';
+import {SectionTitle} from 'src/components/ui/SectionTitle';
+import {useAccount} from 'src/contexts/RuntimeContext';
+import {
+  type Entry,
+  FILTERS,
+  type Filter,
+  type Section,
+} from 'src/helpers/overview';
+import {regionText} from 'src/helpers/regionText';
+import {foldForSearch} from 'src/helpers/search';
+import {useFriendCount} from 'src/hooks/friends/useFriendCount';
+import {useOverview} from 'src/hooks/friends/useOverview';
+import {useStillWhileTouched} from 'src/hooks/friends/useStillWhileTouched';
+import {useIsStale} from 'src/hooks/system/useIsStale';
+import {useAppSelector} from 'src/redux/hooks';
+import {GUTTER} from 'src/theme';
+
+import {FriendRow} from './FriendRow';
+import {PushBanner} from './PushBanner';
+
+const SEARCH_FROM_FRIENDS = 9;
+// Otherwise a friend who moves to the top would land above the visible part.
+const NO_ANCHORING = {disabled: true};
+
+type Item = {section: Section} | {userId: string};
+
+const toItems = (entries: Entry[]): Item[] =>
+  entries.flatMap(({person: {userId}, section}, index) =>
+    section === entries[index - 1]?.section
+      ? [{userId}]
+      : [{section}, {userId}],
+  );
+const keyOf = (item: Item) => ('section' in item ? item.section : item.userId);
+const typeOf = (item: Item) => ('section' in item ? 'section' : 'friend');
+
+const Empty: FC<{onShowAll(): void}> = ({onShowAll}) => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {retryNow} = useAccount();
+  const count = useFriendCount();
+  const isStale = useIsStale();
+
+  if (count === null && !isStale) return <Spinner />;
+  if (count === null) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('friends.notLoadedTitle')}
+        body={t('friends.notLoadedBody')}
+        action={{label: t('action.retry'), onPress: retryNow}}
+      />
+    );
+  }
+  return count === 0 ? (
+    <EmptyState
+      icon="people-outline"
+      title={t('friends.emptyTitle')}
+      body={t('friends.emptyBody')}
+      action={{label: t('friends.add'), onPress: () => navigate('AddFriend')}}
+    />
+  ) : (
+    <EmptyState
+      icon="search"
+      title={t('friends.noMatchTitle')}
+      body={t('friends.noMatchBody')}
+      action={{label: t('friends.showAll'), onPress: onShowAll}}
+    />
+  );
+};
+
+export const FriendList: FC = () => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {services} = useAccount();
+  const paddingBottom = useBottomSpace() + GUTTER;
+  const entries = useOverview();
+  const nicknames = useAppSelector(state => state.nicknames.byUserId);
+  const [filter, setFilter] = useState<Filter>('all');
+  const [query, setQuery] = useState('');
+
+  const latestItems = useMemo(() => {
+    const wanted = foldForSearch(query);
+    const matches = ({person: {userId, displayName, checkIn}}: Entry) =>
+      !wanted ||
+      [displayName, nicknames[userId], checkIn && regionText(checkIn)].some(
+        text => text && foldForSearch(text).includes(wanted),
+      );
+    return toItems(entries.filter(FILTERS[filter]).filter(matches));
+  }, [entries, filter, query, nicknames]);
+  const [items, touchHandlers] = useStillWhileTouched(latestItems);
+
+  const openFriend = useCallback(
+    (userId: string) => navigate('Friend', {userId}),
+    [navigate],
+  );
+  const renderItem = useCallback(
+    ({item}: {item: Item}) =>
+      'section' in item ? (
+        <View style={styles.inset}>
+          <SectionTitle>{t(`friends.section.${item.section}`)}</SectionTitle>
+        </View>
+      ) : (
+        <FriendRow userId={item.userId} onOpen={openFriend} />
+      ),
+    [t, openFriend],
+  );
+
+  const totalOf = (name: Filter) => entries.filter(FILTERS[name]).length;
+  const filters = (Object.keys(FILTERS) as Filter[]).filter(
+    name => name === filter || totalOf(name) > 0,
+  );
+
+  return (
+    <View style={styles.fill} {...touchHandlers}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={touchHandlers.onScrollBeginDrag}
+        onScrollEndDrag={touchHandlers.onScrollEndDrag}
+        contentContainerStyle={{paddingBottom}}
+        ListHeaderComponent={
+          <View style={[styles.inset, styles.controls]}>
+            <PushBanner />
+            {services.backgroundConnection.kind === 'none' && (
+              <Banner tone="plain" message={t('friends.openOnly')} />
+            )}
+            {entries.length > 0 && (
+              <PillGroup
+                isScrolling
+                label={t('friends.filterLabel')}
+                values={filters}
+                selected={filter}
+                labelOf={name =>
+                  t(`friends.filter.${name}`, {total: totalOf(name)})
+                }
+                onSelect={setFilter}
+              />
+            )}
+            {(entries.length >= SEARCH_FROM_FRIENDS || query !== '') && (
+              <SearchField
+                label={t('friends.search')}
+                value={query}
+                onChangeText={setQuery}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <Empty
+            onShowAll={() => {
+              setFilter('all');
+              setQuery('');
+            }}
+          />
+        }
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  inset: {paddingHorizontal: GUTTER},
+  controls: {gap: 10},
+});

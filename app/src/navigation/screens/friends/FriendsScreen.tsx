@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'src/components/buttons/Button';
+import {Screen} from 'src/components/ui/Screen';
+
+import {FriendList} from './FriendList';
+import {FriendsStaleBanner} from './FriendsStaleBanner';
+
+export const FriendsScreen: FC = () => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  return (
+    <Screen
+      isFixed
+      title={t('tabs.Friends')}
+      banner={<FriendsStaleBanner />}
+      action={
+        <Button
+          isCompact
+          look="accent"
+          icon="person-add-outline"
+          label={t('friends.add')}
+          onPress={() => navigate('AddFriend')}
+        />
+      }>
+      <FriendList />
+    </Screen>
+  );
+};

@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from 'src/components/ui/Banner';
+import {refusalText} from 'src/helpers/errorText';
+import {useNotificationPermission} from 'src/hooks/system/useNotificationPermission';
+import {useSystemChecks} from 'src/hooks/system/useSystemChecks';
+import {useAppSelector} from 'src/redux/hooks';
+import {selectMyCard} from 'src/redux/myCard';
+
+/** A check-in that was dropped, or that could be lost. */
+export const OutboxWarning: FC = () => {
+  const {t} = useTranslation();
+  const refusal = useAppSelector(state => state.outbox.checkInRefusal);
+  const {sendState} = useAppSelector(selectMyCard);
+  if (sendState === 'unsaved') return <Banner message={t('card.unsaved')} />;
+  if (!refusal) return null;
+  return <Banner message={t('card.refused', {reason: refusalText(refusal)})} />;
+};
+
+/** A reminder that will not come, or not on time. */
+export const ReminderWarning: FC = () => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {checkIn} = useAppSelector(selectMyCard);
+  const isMuted = useNotificationPermission().permission === 'denied';
+  const isInexact = useSystemChecks().some(
+    check => check.name === 'exactAlarms' && !check.isGranted,
+  );
+  if (!checkIn || !(isMuted || isInexact)) return null;
+  return (
+    <Banner
+      icon="alarm-outline"
+      message={t(isMuted ? 'card.notificationsOff' : 'card.inexactAlarms')}
+      action={{label: t('card.fix'), onPress: () => navigate('Reach')}}
+    />
+  );
+};

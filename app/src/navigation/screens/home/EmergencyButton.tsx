@@ -1,0 +1,99 @@
+import {SECOND} from '@safety/core';
+import {type FC, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {EmergencySheet} from 'src/components/sheets/EmergencySheet';
+import {Icon} from 'src/components/ui/Icon';
+import {Text} from 'src/components/ui/Text';
+import {useSheets} from 'src/contexts/SheetContext';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {confirmHaptic} from 'src/services/haptics';
+import {RADIUS} from 'src/theme';
+
+// The fill tells how long is left, so it runs under reduced motion too.
+const HOLD = {
+  duration: SECOND,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
+const ACTIVATE = [{name: 'activate'}];
+
+/** In a browser, a click that no pointer made is a key's or a screen reader's. */
+const isPointerless = ({nativeEvent}: GestureResponderEvent) =>
+  'detail' in nativeEvent && nativeEvent.detail === 0;
+
+export const EmergencyButton: FC = () => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {openSheet} = useSheets();
+  const [isHeld, setHeld] = useState(false);
+  const progress = useSharedValue(0);
+  const fill = useAnimatedStyle(() => ({width: `${progress.get() * 100}%`}));
+
+  const release = () => {
+    setHeld(false);
+    progress.set(0);
+  };
+  const open = () => {
+    release();
+    confirmHaptic();
+    openSheet(EmergencySheet, {});
+  };
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('emergency.button')}
+      accessibilityActions={ACTIVATE}
+      onAccessibilityAction={open}
+      delayLongPress={HOLD.duration}
+      onPressIn={() => {
+        setHeld(true);
+        progress.set(withTiming(1, HOLD));
+      }}
+      onPressOut={release}
+      onLongPress={open}
+      onPress={event => isPointerless(event) && open()}
+      style={[styles.button, {backgroundColor: colors.alert}]}>
+      <Animated.View
+        style={[styles.fill, {backgroundColor: colors.pressOverlay}, fill]}
+      />
+      <Icon name="warning" color="onAlert" />
+      <View style={styles.words}>
+        <Text variant="heading" color="onAlert" selectable={false}>
+          {t('emergency.button')}
+        </Text>
+        <Text variant="help" color="onAlert" selectable={false}>
+          {t(isHeld ? 'emergency.keepHolding' : 'emergency.hold')}
+        </Text>
+      </View>
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    padding: 8,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  fill: {position: 'absolute', top: 0, bottom: 0, start: 0},
+  words: {minWidth: 116, flexShrink: 1},
+});

@@ -1,0 +1,62 @@
+import type {PersonStatus} from '@safety/core';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {HouseBanner} from 'src/components/tips/HouseBanner';
+import {Avatar} from 'src/components/ui/Avatar';
+import {Screen} from 'src/components/ui/Screen';
+import {useStatus} from 'src/hooks/checkIn/useStatus';
+import {FriendsStaleBanner} from 'src/navigation/screens/friends/FriendsStaleBanner';
+import {HomeFeed} from 'src/navigation/screens/news/HomeFeed';
+import {useAppSelector} from 'src/redux/hooks';
+import {selectConfirmedStatus} from 'src/redux/meSlice';
+import {GUTTER, STATUS_ROLES} from 'src/theme';
+
+import {AlertProgress} from './AlertProgress';
+import {OutboxWarning, ReminderWarning} from './CheckInWarnings';
+import {EmergencyButton} from './EmergencyButton';
+import {FriendsSummary} from './FriendsSummary';
+import {StatusCard} from './StatusCard';
+
+const MyDot: FC<{me: PersonStatus}> = ({me}) => (
+  <Avatar
+    id={me.userId}
+    name={me.displayName}
+    size={36}
+    dot={STATUS_ROLES[useStatus(me)].ink}
+  />
+);
+
+const MyAvatar: FC = () => {
+  const me = useAppSelector(selectConfirmedStatus);
+  return me && <MyDot me={me} />;
+};
+
+const Top: FC = () => (
+  <View style={styles.top}>
+    <AlertProgress />
+    <OutboxWarning />
+    <StatusCard />
+    <EmergencyButton />
+    <FriendsSummary />
+    <ReminderWarning />
+    <HouseBanner />
+  </View>
+);
+
+const TOP = <Top />;
+
+export const HomeScreen: FC = () => {
+  const {t} = useTranslation();
+  return (
+    <Screen
+      isFixed
+      title={t('tabs.Home')}
+      action={<MyAvatar />}
+      banner={<FriendsStaleBanner />}>
+      <HomeFeed header={TOP} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({top: {gap: 14, paddingHorizontal: GUTTER}});

@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {LIMITS} from '@safety/core';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SwitchRow} from 'src/components/input/SwitchRow';
+import {PillGroup} from 'src/components/pill/PillGroup';
+import {ErrorText} from 'src/components/ui/ErrorText';
+import {Row} from 'src/components/ui/Row';
+import {SectionTitle} from 'src/components/ui/SectionTitle';
+import {Text} from 'src/components/ui/Text';
+import {useRuntime} from 'src/contexts/RuntimeContext';
+import {useProfileChange} from 'src/hooks/session/useProfileChange';
+import {useAction} from 'src/hooks/system/useAction';
+import {useAppDispatch, useAppSelector} from 'src/redux/hooks';
+import {selectProfile} from 'src/redux/meSlice';
+import {settingsChanged} from 'src/redux/settingsSlice';
+
+export const AlertSettings: FC = () => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {kind} = useRuntime().services.backgroundConnection;
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(state => state.settings);
+  const profile = useAppSelector(selectProfile);
+  const change = useAction(useProfileChange());
+
+  return (
+    <View>
+      <SectionTitle>{t('more.remindersAndAlerts')}</SectionTitle>
+      <View style={styles.lead}>
+        <Text>{t('more.reminderLead')}</Text>
+        <PillGroup
+          isStretched
+          label={t('more.reminderLead')}
+          values={LIMITS.reminderLeadMinutes as readonly number[]}
+          selected={settings.reminderLeadMinutes}
+          labelOf={count => t('time.minutes', {count})}
+          onSelect={reminderLeadMinutes =>
+            dispatch(settingsChanged({reminderLeadMinutes}))
+          }
+        />
+      </View>
+      <Row
+        icon="pulse-outline"
+        title={t('reach.title')}
+        detail={kind === 'none' ? t('friends.openOnly') : null}
+        onPress={() => navigate('Reach')}
+      />
+      {kind === 'service' && (
+        <SwitchRow
+          icon="radio-outline"
+          title={t('more.staysConnected')}
+          detail={t('more.staysConnectedHelp')}
+          isOn={settings.staysConnected}
+          onChange={staysConnected =>
+            dispatch(settingsChanged({staysConnected}))
+          }
+        />
+      )}
+      {profile && (
+        <SwitchRow
+          icon="newspaper-outline"
+          title={t('more.newsPush')}
+          detail={t('more.newsPushHelp')}
+          isOn={profile.newsPush}
+          onChange={newsPush => change.run({newsPush})}
+        />
+      )}
+      <ErrorText>{change.error}</ErrorText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({lead: {gap: 10, paddingVertical: 8}});

@@ -1,0 +1,51 @@
+import {DISPLAY_NAME_RULE, type Profile, parsePhone} from '@safety/core';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'src/components/buttons/Button';
+import {TextSheet} from 'src/components/sheets/TextSheet';
+import {ErrorText} from 'src/components/ui/ErrorText';
+import {useSheets} from 'src/contexts/SheetContext';
+import {textProblemText} from 'src/helpers/errorText';
+import {useProfileChange} from 'src/hooks/session/useProfileChange';
+import {useAction} from 'src/hooks/system/useAction';
+
+export const NameSheet: FC<{profile: Profile}> = ({profile}) => {
+  const {t} = useTranslation();
+  const change = useProfileChange();
+  return (
+    <TextSheet
+      title={t('more.displayName')}
+      initial={profile.displayName}
+      limit={DISPLAY_NAME_RULE.max}
+      problemOf={text => textProblemText(text, DISPLAY_NAME_RULE)}
+      save={displayName => change({displayName})}
+    />
+  );
+};
+
+export const PhoneSheet: FC<{profile: Profile}> = ({profile}) => {
+  const {t} = useTranslation();
+  const {closeSheet} = useSheets();
+  const change = useProfileChange();
+  const stop = useAction(() => change({phoneShared: null}).then(closeSheet));
+  return (
+    <TextSheet
+      title={t('more.phone')}
+      label={t('more.phoneLabel')}
+      help={t('more.phoneHelp')}
+      initial={profile.phoneShared ?? ''}
+      input={{inputMode: 'tel', autoComplete: 'tel', isFigure: true}}
+      problemOf={text => (parsePhone(text) ? null : t('more.phoneInvalid'))}
+      save={phoneShared => change({phoneShared})}>
+      <ErrorText>{stop.error}</ErrorText>
+      {profile.phoneShared && (
+        <Button
+          look="outline"
+          label={t('more.phoneStop')}
+          isBusy={stop.isBusy}
+          onPress={stop.run}
+        />
+      )}
+    </TextSheet>
+  );
+};

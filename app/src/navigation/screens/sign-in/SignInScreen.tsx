@@ -1,0 +1,90 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from 'src/components/buttons/Button';
+import {Spinner} from 'src/components/indicators/Spinner';
+import {LanguagePills} from 'src/components/pill/LanguagePills';
+import {Banner} from 'src/components/ui/Banner';
+import {Text} from 'src/components/ui/Text';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {useCapabilities} from 'src/hooks/session/useCapabilities';
+import {useDeviceSelector} from 'src/hooks/session/useDeviceSelector';
+import {useSignIn} from 'src/hooks/session/useSignIn';
+import type {ScreenProps} from 'src/navigation/routes';
+import {PlatformSignInButton} from 'src/services/identity';
+
+import {FamilyPicture} from './FamilyPicture';
+import {NameStep} from './NameStep';
+import {OnboardingFrame} from './OnboardingFrame';
+import {TrialChoices} from './TrialChoices';
+
+const WayIn: FC<{onBegin(trialSubject?: string): void}> = ({onBegin}) => {
+  const {t} = useTranslation();
+  const {isDark} = useTheme();
+  const server = useCapabilities();
+
+  if (typeof server === 'object' && server.trial) {
+    return <TrialChoices {...server.trial} onChoose={onBegin} />;
+  }
+  if (PlatformSignInButton) {
+    return (
+      <PlatformSignInButton
+        isDark={isDark}
+        label={t('signIn.platformButton')}
+        onPress={() => onBegin()}
+      />
+    );
+  }
+  if (server === 'loading') return <Spinner />;
+  const why =
+    server === 'unreachable' ? 'errors.unreachable' : 'signIn.unavailable';
+  return <Banner message={t(why)} />;
+};
+
+export const SignInScreen: FC<ScreenProps<'SignIn'>> = ({navigation}) => {
+  const {t} = useTranslation();
+  const isFocused = useIsFocused();
+  const {begin, newcomer, finish, startOver} = useSignIn();
+  const wasEnded = useDeviceSelector(state => state.session.wasEndedByServer);
+
+  if (newcomer) {
+    return (
+      <NameStep
+        suggestedName={newcomer.suggestedName}
+        finish={finish}
+        onBack={startOver}
+      />
+    );
+  }
+  return (
+    <View {...{inert: !isFocused}} style={styles.fill}>
+      <OnboardingFrame
+        title={t('signIn.title')}
+        subtitle={t('signIn.subtitle')}
+        picture={begin.isBusy ? <Spinner /> : <FamilyPicture />}>
+        {wasEnded && <Banner message={t('signIn.ended')} />}
+        {begin.error && <Banner tone="danger" message={begin.error} />}
+        <WayIn onBegin={begin.run} />
+        <Button
+          isCompact
+          look="text"
+          icon="book-outline"
+          label={t('signIn.openKit')}
+          onPress={() => navigation.navigate('Kit')}
+        />
+        <View style={styles.centred}>
+          <LanguagePills />
+        </View>
+        <Text isCentered variant="caption" color="secondary">
+          {t('signIn.smallPrint')}
+        </Text>
+      </OnboardingFrame>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  centred: {alignItems: 'center'},
+});

@@ -1,0 +1,21 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** CHROMIUM_PATH, or the first one on the PATH. */
+export const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap(folder => NAMES.map(name => join(folder, name)))
+    .find(existsSync);
+
+export const launchOptions = {
+  executablePath: chromiumPath,
+  args: [
+    '--disable-quic',
+    // Nothing but loopback resolves, so no test can reach another host.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
+};

@@ -1,0 +1,15 @@
+import {defineConfig} from '@playwright/test';
+
+import {launchOptions} from './e2e/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {launchOptions, actionTimeout: 20_000},
+});
