@@ -1,29 +1,50 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Spinner} from 'src/components/indicators/Spinner';
-import {Banner} from 'src/components/ui/Banner';
+import {StyleSheet, View} from 'react-native';
+import {Button} from 'src/components/buttons/Button';
 import {ErrorText} from 'src/components/ui/ErrorText';
+import {Text} from 'src/components/ui/Text';
+import {useTheme} from 'src/contexts/ThemeContext';
 import {useTipOffer} from 'src/hooks/tips/useTipOffer';
 import {useTips} from 'src/hooks/tips/useTips';
+import {RADIUS} from 'src/theme';
 
-/** The app's only advertisement. For Home and Map, away from Emergency. */
+/** The app's only advertisement, quieter than any action. For Home and Map. */
 export const HouseBanner: FC = () => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const offer = useTipOffer();
   const {run, isBusy, error} = useTips();
   if (offer !== 'open') return null;
 
   return (
-    <Banner
-      tone="plain"
-      icon="heart-outline"
-      message={t('tips.banner')}
-      action={{
-        label: t('tips.bannerAction'),
-        onPress: () => void run('purchaseTip'),
-      }}>
-      {isBusy && <Spinner />}
-      <ErrorText>{error}</ErrorText>
-    </Banner>
+    <View style={[styles.banner, {backgroundColor: colors.raised}]}>
+      <View style={styles.words}>
+        <Text variant="help" color="secondary" maxFontSizeMultiplier={1.3}>
+          {t('tips.banner')}
+        </Text>
+        <ErrorText>{error}</ErrorText>
+      </View>
+      <Button
+        isCompact
+        look="accent"
+        icon="heart-outline"
+        label={t('tips.bannerAction')}
+        isBusy={isBusy}
+        onPress={() => void run('purchaseTip')}
+      />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADIUS.field,
+  },
+  words: {flex: 1},
+});

@@ -4,8 +4,8 @@ export const chemical: Guide = {
   id: 'chemical',
   title: {en: 'Chemical or gas', ar: 'المواد الكيميائية والغاز'},
   summary: {
-    en: 'A strange cloud or mist, or a cooking gas leak',
-    ar: 'سحابة أو ضباب غريب، أو تسرّب غاز الطبخ',
+    en: 'A strange cloud, or a cooking gas leak',
+    ar: 'سحابة غريبة، أو تسرّب غاز الطبخ',
   },
   caution: {
     en: 'For chemical gas outside, shut yourself in and go high. For a blast, go low. Cooking gas is the opposite case: get out.',

@@ -4,8 +4,8 @@ export const firstAid: Guide = {
   id: 'first-aid',
   title: {en: 'First aid', ar: 'الإسعافات الأولية'},
   summary: {
-    en: 'Not breathing, bleeding, choking, burns, heat',
-    ar: 'توقف التنفس، النزيف، الاختناق، الحروق، الحر',
+    en: 'Breathing, bleeding, choking, burns',
+    ar: 'التنفس، النزيف، الاختناق، الحروق',
   },
   hasSeparateCases: true,
   sections: [
@@ -62,8 +62,8 @@ export const firstAid: Guide = {
         {
           id: 'bleed-press',
           from: ['CERT'],
-          en: 'Find the wound. Press on it hard, through a cloth or glove if you have one. Do not let go until help takes over.',
-          ar: 'حدّد مكان الجرح واضغط عليه بقوة، بقماش أو قفاز إن وُجد. لا ترفع يدك حتى يتولى المسعفون الأمر.',
+          en: 'Find the wound. If nothing is stuck in it, press on it hard, through a cloth or glove if you have one. Do not let go until help takes over.',
+          ar: 'حدّد مكان الجرح. إن لم يكن فيه جسم مغروس فاضغط عليه بقوة، بقماش أو قفاز إن وُجد. لا ترفع يدك حتى يتولى المسعفون الأمر.',
         },
         {
           id: 'bleed-object',
@@ -120,9 +120,9 @@ export const firstAid: Guide = {
         },
         {
           id: 'choke-call',
-          from: ['CHOKE'],
-          en: 'Still choking? Call 999 and repeat the blows and thrusts.',
-          ar: 'ما زال مختنقًا؟ اتصل بـ 999 وكرّر الضربات والضغطات.',
+          from: ['CHOKE', 'RCUK'],
+          en: 'Still choking? Call 999 and repeat the blows and thrusts. If they stop responding and breathing, go to “Not breathing”.',
+          ar: 'ما زال مختنقًا؟ اتصل بـ 999 وكرّر الضربات والضغطات. إن توقف عن الاستجابة والتنفس فانتقل إلى «توقف التنفس».',
         },
         {
           id: 'choke-check',

@@ -4,8 +4,8 @@ export const waterAndFood: Guide = {
   id: 'water-food',
   title: {en: 'Water and food safety', ar: 'سلامة الماء والغذاء'},
   summary: {
-    en: 'Make water safe, know what to throw away',
-    ar: 'تعقيم الماء، وما يجب رميه من الطعام',
+    en: 'What is safe to drink and eat',
+    ar: 'ما يصلح للشرب والأكل',
   },
   caution: {
     en: 'Boiling and bleach do not remove fuel, chemicals, heavy metals or salt. They cannot make sea water drinkable.',

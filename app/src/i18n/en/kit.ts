@@ -36,7 +36,7 @@ export const kit = {
     onlyThere:
       'Each number works only inside its own country. In Bahrain, call 999.',
     notDialled:
-      'None has been tested by calling it. “Unconfirmed” ones rest on weak sources.',
+      'No number here has been tested by calling it. “Unconfirmed” ones rest on weak sources.',
     opensDialer: 'Opens the dialer',
     source: 'Source: {{name}}',
     unconfirmed: 'Unconfirmed',
@@ -95,6 +95,6 @@ export const kit = {
     notGiven: 'Not given',
     onePerLine: 'Write each on its own line.',
     show: 'Show to a responder',
-    showHelp: 'Large text, labelled in English and Arabic',
+    showHelp: 'Large text, English and Arabic labels',
   },
 };

@@ -50,7 +50,7 @@ export const ItemSheet: FC<Props> = ({item, onSave, onDelete}) => {
         values={CATEGORIES}
         selected={category}
         labelOf={each => t(`checklist.categories.${each}`)}
-        onSelect={each => setCategory(each)}
+        onSelect={setCategory}
       />
       <ButtonRow>
         {onDelete && (

@@ -23,9 +23,18 @@ export const EmbassiesScreen: FC = () => {
         onChangeText={setQuery}
       />
       {found.length > 0 ? (
-        <Text variant="help" color="secondary">
-          {t('contacts.notDialled')}
-        </Text>
+        <>
+          {found.map(({country, lines}) => (
+            <ContactGroup
+              key={country}
+              title={countryName(country, language)}
+              lines={lines}
+            />
+          ))}
+          <Text variant="help" color="secondary">
+            {t('contacts.notDialled')}
+          </Text>
+        </>
       ) : (
         <EmptyState
           icon="flag-outline"
@@ -34,13 +43,6 @@ export const EmbassiesScreen: FC = () => {
           action={{label: t('contacts.showAll'), onPress: () => setQuery('')}}
         />
       )}
-      {found.map(({country, lines}) => (
-        <ContactGroup
-          key={country}
-          title={countryName(country, language)}
-          lines={lines}
-        />
-      ))}
     </Screen>
   );
 };

@@ -22,7 +22,7 @@ const InBahrain: FC = () => {
     <>
       <Call999Card />
       <Text variant="help" color="secondary">
-        {`${t('contacts.shortCodes')} ${t('contacts.notDialled')}`}
+        {t('contacts.shortCodes')}
       </Text>
       {KINDS.map(kind => (
         <ContactGroup
@@ -40,9 +40,7 @@ const Abroad: FC = () => {
   return (
     <>
       <Banner message={t('contacts.onlyThere')} />
-      <Text variant="help" color="secondary">
-        {t('contacts.notDialled')}
-      </Text>
+
       {groupByCountry(LINES_ABROAD).map(({country, lines}) => (
         <ContactGroup
           key={country}
@@ -66,9 +64,12 @@ export const NumbersScreen: FC = () => {
         values={PLACES}
         selected={place}
         labelOf={each => t(`contacts.places.${each}`)}
-        onSelect={each => setPlace(each)}
+        onSelect={setPlace}
       />
       {place === 'bahrain' ? <InBahrain /> : <Abroad />}
+      <Text variant="help" color="secondary">
+        {t('contacts.notDialled')}
+      </Text>
     </Screen>
   );
 };

@@ -55,7 +55,7 @@ export const GuideScreen: FC<ScreenProps<'Guide'>> = ({route}) => {
           values={[ALL, ...titles.keys()]}
           selected={chosen}
           labelOf={index => titles[index] ?? t('guides.all')}
-          onSelect={index => setChosen(index)}
+          onSelect={setChosen}
         />
       )}
       {guide.sections

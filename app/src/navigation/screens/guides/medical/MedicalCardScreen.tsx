@@ -1,6 +1,6 @@
 import type {FC, PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Screen} from 'src/components/ui/Screen';
 import {Text} from 'src/components/ui/Text';
 import {useTheme} from 'src/contexts/ThemeContext';
@@ -9,13 +9,14 @@ import {LANGUAGES, i18n, isolate} from 'src/i18n';
 import {useAppSelector} from 'src/redux/hooks';
 import {selectMedicalProfile} from 'src/redux/kit/medicalSlice';
 import {selectProfile} from 'src/redux/meSlice';
-import {GUTTER, RADIUS} from 'src/theme';
+import {GUTTER, RADIUS, TYPE} from 'src/theme';
 
 type Word =
   'title' | 'bloodType' | 'allergies' | 'conditions' | 'unknown' | 'notGiven';
 
 // Already huge: scaled in full, one word would not fit a line.
 const MOST_SCALE = 1.2;
+const LETTER_WIDTH = TYPE.display.size * 0.55;
 
 /** The responder may not read the language that the phone is set to. */
 const inBothLanguages = (word: Word): string[] =>
@@ -37,20 +38,28 @@ const Fact: FC<PropsWithChildren<{label: Word}>> = ({label, children}) => {
   );
 };
 
+/** A size smaller where a medicine's name would be broken across lines. */
+const Entry: FC<{text: string}> = ({text}) => {
+  const room = useWindowDimensions().width - 4 * GUTTER;
+  const scale = Math.min(useTheme().textScale, MOST_SCALE);
+  const letters = Math.max(...text.split(' ').map(word => word.length));
+  const fits = letters * LETTER_WIDTH * scale <= room;
+  return (
+    <Text
+      isCentered
+      variant={fits ? 'display' : 'title'}
+      maxFontSizeMultiplier={MOST_SCALE}>
+      {isolate(text)}
+    </Text>
+  );
+};
+
 const Answers: FC<{entries: string[]; otherwise: Word}> = ({
   entries,
   otherwise,
 }) =>
   entries.length > 0
-    ? entries.map((entry, index) => (
-        <Text
-          key={index}
-          isCentered
-          variant="display"
-          maxFontSizeMultiplier={MOST_SCALE}>
-          {isolate(entry)}
-        </Text>
-      ))
+    ? entries.map((entry, index) => <Entry key={index} text={entry} />)
     : inBothLanguages(otherwise).map(text => (
         <Text key={text} isCentered variant="title" color="muted">
           {text}
