@@ -1,3 +1,91 @@
-export const community = {};
+import {admin} from './admin';
 
-export const communityErrors = {};
+export const community = {
+  lists: {
+    failed: 'Could not load this',
+    failedHelp: 'Check your connection. The app keeps trying.',
+    more: 'Show more',
+  },
+  shelters: {
+    title: 'Shelters',
+    showMap: 'Map',
+    showList: 'List',
+    openOnly: 'Open only',
+    search: 'Search shelters',
+    status: {open: 'Open', full: 'Full', closed: 'Closed'},
+    capacity: 'Capacity {{capacity}}',
+    noCapacity: 'Capacity not given',
+    changed: 'Last changed {{time}}',
+    pin: '{{name}}, {{status}}',
+    cluster_one: '{{count}} shelter',
+    cluster_other: '{{count}} shelters',
+    together: 'Shelters at this spot',
+    directions: 'Directions',
+    chooseApp: 'Open directions in',
+    apps: {apple: 'Apple Maps', google: 'Google Maps', waze: 'Waze'},
+    gone: 'This shelter is no longer listed',
+    goneHelp: 'An admin removed it. Choose another one.',
+    unconfirmed: 'There is no live connection, so this may have changed.',
+    none: 'No shelters listed yet',
+    noneHelp:
+      'They appear here once an admin has verified them. In danger, call 999.',
+    noneOpen: 'No shelter is listed as open',
+    noMatch: 'No shelter matches',
+    showAll: 'Show all shelters',
+    noMap: 'The map is not available on this phone, so here is the list.',
+    tilesFailed: 'The map did not load, so here is the list.',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    credit: '© OpenStreetMap contributors',
+  },
+  news: {
+    title: 'News',
+    all: 'All news',
+    urgency: {normal: 'Normal', important: 'Important', breaking: 'Breaking'},
+    breakingTitle: 'Breaking: {{title}}',
+    source: 'Source: {{source}}',
+    published: 'Published {{time}}',
+    corrected: 'Corrected {{time}}',
+    ageCorrected: '{{age}} · corrected',
+    none: 'No news yet',
+    noneOnHome:
+      'No news yet. It appears here as soon as an admin publishes it.',
+    gone: 'This item was withdrawn',
+    goneHelp: 'Do not rely on what it said.',
+  },
+  threads: {
+    title: 'Discussions',
+    one: 'Discussion',
+    started: 'Started {{age}}',
+    startedLocked: 'Locked · started {{age}}',
+    none: 'No discussions yet',
+    noneOnHome:
+      'No discussions yet. Admins start them, usually about a news item.',
+    gone: 'This discussion was deleted',
+    readArticle: 'Read the news item',
+    locked: 'This discussion is locked. You can read it but not write.',
+    noMessages: 'No messages yet',
+    notVerified:
+      'Everyone using the app can read this. Messages are not verified news.',
+    earlier: 'Earlier messages',
+    compose: 'Write a message',
+    send: 'Send',
+    sending: 'Sending',
+    you: 'You',
+    adminMark: 'Admin',
+    report: 'Report',
+    reportLabel: 'Report the message from {{name}}',
+    reportTitle: 'Report this message?',
+    reportHelp:
+      'Reports from three people hide it until an admin decides. Its author is not told who reported it.',
+    reported: 'Reported',
+  },
+  admin,
+};
+
+export const communityErrors = {
+  stale_edit: 'This has changed since you opened it, so nothing was saved.',
+  thread_locked: 'This discussion is locked.',
+  own_message: 'You cannot report your own message.',
+  article_missing: 'That news item was withdrawn. Choose another one.',
+};

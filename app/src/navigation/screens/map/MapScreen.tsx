@@ -1,7 +1,147 @@
-import type {FC} from 'react';
+import type {Shelter} from '@safety/core';
+import {
+  type ComponentProps,
+  type FC,
+  useCallback,
+  useMemo,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from 'src/components/buttons/Button';
+import {Pill} from 'src/components/pill/Pill';
+import {HouseBanner} from 'src/components/tips/HouseBanner';
+import {Banner} from 'src/components/ui/Banner';
+import {EmptyState} from 'src/components/ui/EmptyState';
 import {Screen} from 'src/components/ui/Screen';
+import {Text} from 'src/components/ui/Text';
+import {hasMapKey} from 'src/config';
+import {useSheets} from 'src/contexts/SheetContext';
+import {deferred} from 'src/helpers/deferred';
+import {useStoredFeed} from 'src/hooks/news/useFeed';
+import {useAppSelector} from 'src/redux/hooks';
+import {sheltersSource} from 'src/sync/community/sources';
+import {GUTTER} from 'src/theme';
 
-export const MapScreen: FC = () => (
-  <Screen title={useTranslation().t('tabs.Map')} />
+import {FeedBanner} from '../news/FeedBanner';
+import type {MapFrame} from './MapFrame';
+import {ShelterList} from './ShelterList';
+import {ShelterSheet} from './ShelterSheet';
+
+const DeferredMap = deferred<ComponentProps<typeof MapFrame>>(
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the map out of start-up
+  () => require('./MapFrame').MapFrame,
 );
+
+export const MapScreen: FC = () => {
+  const {t} = useTranslation();
+  const {openSheet} = useSheets();
+  const view = useStoredFeed(sheltersSource);
+  const isOnline = useAppSelector(state => state.connection.isOnline);
+  const [isOpenOnly, setOpenOnly] = useState(false);
+  const [choice, setChoice] = useState<'map' | 'list' | 'tilesFailed' | null>(
+    null,
+  );
+  const onTilesFailed = useCallback(() => setChoice('tilesFailed'), []);
+
+  // Tiles need the network, so losing it overrides an earlier choice of the map.
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline);
+    if (choice === 'map') setChoice(null);
+  }
+
+  const shelters = useMemo(
+    () => view.listed.filter(({status}) => !isOpenOnly || status === 'open'),
+    [view.listed, isOpenOnly],
+  );
+  const hasAny = view.listed.length > 0;
+  const canShowMap = hasMapKey && shelters.length > 0;
+  const showsMap = canShowMap && (choice ? choice === 'map' : isOnline);
+  const open = (chosen: Shelter[]) =>
+    openSheet(ShelterSheet, {ids: chosen.map(({id}) => id)});
+
+  return (
+    <Screen
+      isFixed
+      title={t('shelters.title')}
+      banner={<FeedBanner of={view.feed} />}
+      action={
+        canShowMap && (
+          <Button
+            isCompact
+            look="accent"
+            icon={showsMap ? 'list' : 'map-outline'}
+            label={t(showsMap ? 'shelters.showList' : 'shelters.showMap')}
+            onPress={() => setChoice(showsMap ? 'list' : 'map')}
+          />
+        )
+      }>
+      <View style={styles.controls}>
+        <HouseBanner />
+        {hasAny && (
+          <View style={styles.filter}>
+            <Pill
+              role="checkbox"
+              label={t('shelters.openOnly')}
+              isSelected={isOpenOnly}
+              onPress={() => setOpenOnly(!isOpenOnly)}
+            />
+            <Text variant="label" color="muted">
+              {t('shelters.cluster', {count: shelters.length})}
+            </Text>
+          </View>
+        )}
+        {hasAny && (!hasMapKey || choice === 'tilesFailed') && (
+          <Banner
+            tone="plain"
+            icon="map-outline"
+            message={t(hasMapKey ? 'shelters.tilesFailed' : 'shelters.noMap')}
+          />
+        )}
+      </View>
+      {showsMap ? (
+        <DeferredMap
+          shelters={shelters}
+          onOpen={open}
+          onTilesFailed={onTilesFailed}
+        />
+      ) : (
+        <ShelterList
+          view={view}
+          shelters={shelters}
+          onPress={shelter => open([shelter])}
+          empty={
+            hasAny ? (
+              <EmptyState
+                icon="home-outline"
+                title={t('shelters.noneOpen')}
+                action={{
+                  label: t('shelters.showAll'),
+                  onPress: () => setOpenOnly(false),
+                }}
+              />
+            ) : (
+              <EmptyState
+                icon="home-outline"
+                title={t('shelters.none')}
+                body={t('shelters.noneHelp')}
+              />
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: {gap: 10, paddingHorizontal: GUTTER, paddingBottom: 10},
+  filter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

@@ -1,0 +1,19 @@
+import {type Shelter, shelterListSchema} from '@safety/core';
+import type {Page} from 'src/redux/community/feed';
+
+import type {Http} from './client';
+
+/** The admins' path also lists unverified shelters. */
+export const getShelters = async (
+  http: Http,
+  before?: number,
+  path: '/shelters' | '/admin/shelters' = '/shelters',
+): Promise<Page<Shelter>> => {
+  const {shelters, ...page} = await http({
+    method: 'GET',
+    path,
+    query: {before},
+    reply: shelterListSchema,
+  });
+  return {items: shelters, ...page};
+};

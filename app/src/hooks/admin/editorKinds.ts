@@ -1,0 +1,96 @@
+import {
+  type Article,
+  type ArticleFields,
+  type Shelter,
+  type ShelterFields,
+  type Thread,
+  type ThreadFields,
+  articleFieldsSchema,
+  threadFieldsSchema,
+  turnsBreaking,
+} from '@safety/core';
+import {articleAdminApi, shelterAdminApi, threadAdminApi} from 'src/apis/admin';
+import {i18n} from 'src/i18n';
+import {
+  newsSource,
+  sheltersSource,
+  threadsSource,
+} from 'src/sync/community/sources';
+import type {z} from 'zod';
+
+import {shelterFormSchema} from './shelterForm';
+import type {EditorKind} from './useEditor';
+
+const removalQuestion = (kind: 'article' | 'thread' | 'shelter') => () => ({
+  title: i18n.t(`admin.${kind}.removeTitle`),
+  body: i18n.t(`admin.${kind}.removeBody`),
+  confirmLabel: i18n.t(`admin.${kind}.remove`),
+  isDestructive: true,
+});
+
+export const ARTICLE_EDITOR: EditorKind<Article, ArticleFields, ArticleFields> =
+  {
+    api: articleAdminApi,
+    sourceOf: newsSource,
+    schema: articleFieldsSchema,
+    valuesOf: article => ({
+      title: article?.title ?? '',
+      body: article?.body ?? '',
+      source: article?.source ?? '',
+      urgency: article?.urgency ?? 'normal',
+    }),
+    askBeforeSaving(article, fields) {
+      if (turnsBreaking(article, fields)) {
+        return {
+          title: i18n.t('admin.article.breakingTitle'),
+          body: i18n.t('admin.article.breakingBody', {title: fields.title}),
+          confirmLabel: i18n.t('admin.article.breakingConfirm'),
+          isDestructive: true,
+        };
+      }
+      return article
+        ? {
+            title: i18n.t('admin.article.correctTitle'),
+            body: i18n.t('admin.article.correctBody'),
+            confirmLabel: i18n.t('admin.article.save'),
+          }
+        : null;
+    },
+    askBeforeRemoving: removalQuestion('article'),
+  };
+
+export const THREAD_EDITOR: EditorKind<
+  Thread,
+  z.input<typeof threadFieldsSchema>,
+  ThreadFields
+> = {
+  api: threadAdminApi,
+  sourceOf: threadsSource,
+  schema: threadFieldsSchema,
+  valuesOf: thread => ({
+    title: thread?.title ?? '',
+    articleId: thread?.articleId ?? null,
+    locked: thread?.locked ?? false,
+  }),
+  askBeforeRemoving: removalQuestion('thread'),
+};
+
+export const SHELTER_EDITOR: EditorKind<
+  Shelter,
+  z.input<typeof shelterFormSchema>,
+  ShelterFields
+> = {
+  api: shelterAdminApi,
+  sourceOf: sheltersSource,
+  schema: shelterFormSchema,
+  valuesOf: shelter => ({
+    name: shelter?.name ?? '',
+    lat: String(shelter?.lat ?? ''),
+    lon: String(shelter?.lon ?? ''),
+    capacity: String(shelter?.capacity ?? ''),
+    status: shelter?.status ?? 'open',
+    verified: shelter?.verified ?? false,
+  }),
+  isPublic: ({verified}) => verified,
+  askBeforeRemoving: removalQuestion('shelter'),
+};

@@ -1,0 +1,131 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {Entry} from '@safety/core';
+import {useState} from 'react';
+import {type FieldValues, type UseFormReturn, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import type {AdminApi} from 'src/apis/admin';
+import {ApiError} from 'src/apis/client';
+import type {Question} from 'src/components/modals/Dialog';
+import {useConfirm} from 'src/contexts/DialogContext';
+import {useAccount} from 'src/contexts/RuntimeContext';
+import {useToast} from 'src/contexts/ToastContext';
+import {useAction} from 'src/hooks/system/useAction';
+import {useLeaveGuard} from 'src/hooks/system/useLeaveGuard';
+import type {StoredSource} from 'src/sync/community/sources';
+import type {ZodType} from 'zod';
+
+/** What one kind of editor differs in. */
+export type EditorKind<Item, Values, Fields> = {
+  api: AdminApi<Item, Fields>;
+  sourceOf: StoredSource<Item>;
+  schema: ZodType<Fields, Values>;
+  valuesOf(item: Item | undefined): Values;
+  /** Left out, members see every entry. */
+  isPublic?(item: Item): boolean;
+  askBeforeSaving?(item: Item | undefined, fields: Fields): Question | null;
+  askBeforeRemoving(): Question;
+};
+
+export type EditorControls = {
+  isNew: boolean;
+  isChanged: boolean;
+  /** The step under way, if any. */
+  busy: Step | null;
+  error: string | null;
+  /** The server holds something newer than the form was opened on. */
+  isStale: boolean;
+  save(): void;
+  remove(): void;
+  reload(): void;
+};
+
+type Step = 'save' | 'remove' | 'reload';
+
+export const useEditor = <
+  Item extends Entry,
+  Values extends FieldValues,
+  Fields,
+>(
+  kind: EditorKind<Item, Values, Fields>,
+  opened: Item | undefined,
+  preset?: Partial<Values>,
+): EditorControls & {form: UseFormReturn<Values, unknown, Fields>} => {
+  const {t} = useTranslation();
+  const account = useAccount();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const {http, services} = account;
+  const {api} = kind;
+  // Later events leave it alone: the version sent must be the one that was shown.
+  const [item, setItem] = useState(opened);
+  const [id] = useState(() => opened?.id ?? services.newId());
+  const [step, setStep] = useState<Step>('save');
+  const [isStale, setStale] = useState(false);
+
+  const form = useForm<Values, unknown, Fields>({
+    defaultValues: {...kind.valuesOf(opened), ...preset} as never,
+    resolver: zodResolver(kind.schema),
+  });
+  const {isDirty, errors} = form.formState;
+  const leave = useLeaveGuard(isDirty);
+
+  const action = useAction(async (next: Step, work: () => Promise<void>) => {
+    setStep(next);
+    await work().catch((error: unknown) => {
+      if (error instanceof ApiError && error.code === 'stale_edit')
+        setStale(true);
+      throw error;
+    });
+  });
+
+  const save = async (fields: Fields) => {
+    Keyboard.dismiss();
+    const question = kind.askBeforeSaving?.(item, fields);
+    if (question && !(await confirm(question))) return;
+    await action.run('save', async () => {
+      const saved = await (item
+        ? api.update(http, item, fields)
+        : api.create(http, id, fields));
+      kind
+        .sourceOf(account)
+        .change(
+          kind.isPublic?.(saved) === false
+            ? {kind: 'removed', removal: saved}
+            : {kind: 'received', items: [saved]},
+        );
+      toast(t('saved'));
+      leave();
+    });
+  };
+
+  const remove = async () => {
+    if (!item || !(await confirm(kind.askBeforeRemoving()))) return;
+    await action.run('remove', async () => {
+      const removal = await api.remove(http, item);
+      kind.sourceOf(account).change({kind: 'removed', removal});
+      toast(t('admin.removed'));
+      leave();
+    });
+  };
+
+  const reload = () =>
+    action.run('reload', async () => {
+      const latest = await api.get(http, id);
+      setItem(latest);
+      setStale(false);
+      form.reset(kind.valuesOf(latest));
+    });
+
+  return {
+    form,
+    isNew: !item,
+    isChanged: isDirty,
+    isStale,
+    busy: action.isBusy ? step : null,
+    error: Object.keys(errors).length > 0 ? t('admin.fixFields') : action.error,
+    save: form.handleSubmit(save),
+    remove,
+    reload,
+  };
+};

@@ -1,0 +1,111 @@
+export const admin = {
+  title: 'Admin',
+  sections: {
+    news: 'News',
+    threads: 'Discussions',
+    shelters: 'Shelters',
+    reports: 'Reports',
+  },
+  sectionHelp: {
+    news: 'Publish, correct and withdraw',
+    threads: 'Start, lock and delete',
+    shelters: 'Add, verify and update',
+    reports: 'Restore or remove hidden messages',
+  },
+  addHelp: 'Tap Add to make the first one.',
+  removed: 'Removed',
+  fixFields: 'Correct the marked fields first.',
+  reload: 'Replace my changes with the latest',
+  article: {
+    new: 'New article',
+    edit: 'Correct article',
+    title: 'Title',
+    body: 'Text',
+    source: 'Source',
+    sourceHelp: 'Who issued it. Publish only what you have verified.',
+    urgency: 'Urgency',
+    urgencyHelp:
+      'Breaking notifies everyone. The others notify those with news notifications on.',
+    save: 'Publish correction',
+    create: 'Publish',
+    remove: 'Withdraw',
+    discuss: 'Start a discussion',
+    breakingTitle: 'Send as breaking news?',
+    breakingBody:
+      '“{{title}}” notifies everyone with sound, even in sleep mode.',
+    breakingConfirm: 'Notify everyone',
+    correctTitle: 'Publish this correction?',
+    correctBody:
+      'It replaces the item for everyone and is marked as corrected. Nobody is notified again.',
+    removeTitle: 'Withdraw this item?',
+    removeBody:
+      'It disappears for everyone, and cannot be brought back. Its discussions stay.',
+  },
+  thread: {
+    new: 'New discussion',
+    edit: 'Edit discussion',
+    title: 'Title',
+    article: 'News item',
+    noArticle: 'Not attached',
+    olderArticle: 'An older item',
+    chooseHelp: 'For an older item, open it and tap Start a discussion.',
+    locked: 'Locked',
+    lockedHelp: 'People can read it but not write.',
+    save: 'Save',
+    create: 'Start discussion',
+    remove: 'Delete',
+    removeTitle: 'Delete this discussion?',
+    removeBody:
+      'All its messages are deleted too. Lock it instead to keep them.',
+  },
+  shelter: {
+    new: 'New shelter',
+    edit: 'Edit shelter',
+    name: 'Name',
+    lat: 'Latitude, or both coordinates',
+    latHelp:
+      'Paste coordinates or a link from a map app here, or type each number in its field.',
+    lon: 'Longitude',
+    capacity: 'Capacity (optional)',
+    capacityProblem: 'Use a whole number from 1 to {{max}}, or leave it empty.',
+    status: 'Status',
+    verified: 'Verified',
+    verifiedHelp: 'Members see only verified shelters.',
+    unverified: 'Not verified: hidden from members',
+    save: 'Save',
+    create: 'Add shelter',
+    remove: 'Delete',
+    removeTitle: 'Delete this shelter?',
+    removeBody:
+      'It disappears from every map. If it is only shut for now, mark it closed instead.',
+  },
+  coordinates: {
+    empty: 'Enter the coordinates.',
+    incomplete: 'One number is missing. Enter both latitude and longitude.',
+    unreadable: 'These are not coordinates. Enter two numbers, latitude first.',
+    link_without_place:
+      'This link holds no coordinates. Copy the pin’s numbers from the map app instead.',
+    swapped:
+      'Latitude and longitude are swapped. In Bahrain latitude is about 26 and longitude about 50.',
+    latitude_range:
+      'Latitude must be between -90 and 90. Is the decimal point missing?',
+    longitude_range:
+      'Longitude must be between -180 and 180. Is the decimal point missing?',
+    outside_bahrain:
+      'This place is outside Bahrain, where latitude is about 26 and longitude about 50.',
+  },
+  reports: {
+    none: 'Nothing to review',
+    noneHelp: 'A message waits here once three people have reported it.',
+    count_one: '{{count}} report',
+    count_other: '{{count}} reports',
+    waiting: 'Waiting',
+    written: '{{name}} · {{time}}',
+    restore: 'Restore',
+    restored: 'Restored',
+    remove: 'Remove',
+    removeLabel: 'Remove the message from {{name}}',
+    removeTitle: 'Remove this message?',
+    removeBody: 'It is erased for everyone, and cannot be brought back.',
+  },
+};

@@ -1,0 +1,55 @@
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import Svg, {Path, Text as SvgText} from 'react-native-svg';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {BAHRAIN_TOWNS} from 'src/data/citiesOfBahrain';
+import {BAHRAIN_ISLANDS} from 'src/data/outline.generated';
+import {type Camera, type Size, offsetOf} from 'src/helpers/mapGeometry';
+import {BASE_TEXT_STYLE, TYPE} from 'src/theme';
+
+// Further out, the towns' names would run into each other.
+const TOWN_NAMES_FROM_ZOOM = 11;
+
+/** Bahrain's coast and towns, drawn from bundled data. */
+export const Outline: FC<{camera: Camera; size: Size}> = ({
+  camera,
+  size: {width, height},
+}) => {
+  const {colors} = useTheme();
+  const isArabic = useTranslation().i18n.language === 'ar';
+  const coast = BAHRAIN_ISLANDS.map(shore => {
+    const points = shore.map(([lon, lat]) => {
+      const {x, y} = offsetOf({lat, lon}, camera);
+      return `${x.toFixed(1)} ${y.toFixed(1)}`;
+    });
+    return `M${points.join('L')}Z`;
+  }).join('');
+
+  return (
+    <Svg
+      aria-hidden
+      width={width}
+      height={height}
+      viewBox={[-width / 2, -height / 2, width, height].join(' ')}>
+      <Path
+        d={coast}
+        fill={colors.page}
+        stroke={colors.edge}
+        strokeWidth={0.75}
+        strokeLinejoin="round"
+      />
+      {camera.zoom >= TOWN_NAMES_FROM_ZOOM &&
+        BAHRAIN_TOWNS.map(town => (
+          <SvgText
+            key={town.region}
+            {...offsetOf(town, camera)}
+            textAnchor="middle"
+            fontFamily={BASE_TEXT_STYLE.fontFamily}
+            fontSize={TYPE.caption.size}
+            fill={colors.muted}>
+            {isArabic ? town.arabic : town.region}
+          </SvgText>
+        ))}
+    </Svg>
+  );
+};

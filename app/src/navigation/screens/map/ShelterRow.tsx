@@ -1,0 +1,29 @@
+import type {Shelter} from '@safety/core';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Row} from 'src/components/ui/Row';
+import {i18n, isolate} from 'src/i18n';
+
+import {ShelterBadge} from './ShelterBadge';
+
+export const capacityText = ({capacity}: Shelter): string =>
+  capacity === null
+    ? i18n.t('shelters.noCapacity')
+    : i18n.t('shelters.capacity', {capacity});
+
+export const ShelterRow: FC<{shelter: Shelter; onPress(): void}> = ({
+  shelter,
+  onPress,
+}) => {
+  const {t} = useTranslation();
+  return (
+    <Row
+      title={isolate(shelter.name)}
+      detail={
+        shelter.verified ? capacityText(shelter) : t('admin.shelter.unverified')
+      }
+      end={<ShelterBadge status={shelter.status} />}
+      onPress={onPress}
+    />
+  );
+};

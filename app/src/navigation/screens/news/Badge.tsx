@@ -1,0 +1,50 @@
+import type {Article} from '@safety/core';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from 'src/components/ui/Icon';
+import {Text} from 'src/components/ui/Text';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {type ColorRole, RADIUS} from 'src/theme';
+
+export type BadgeLook = {icon: IconName; ink: ColorRole; tint: ColorRole};
+
+export const Badge: FC<BadgeLook & {label: string}> = ({
+  icon,
+  ink,
+  tint,
+  label,
+}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.badge, {backgroundColor: colors[tint]}]}>
+      <Icon name={icon} size={14} color={ink} />
+      <Text variant="help" weight="600" color={ink}>
+        {label}
+      </Text>
+    </View>
+  );
+};
+
+const URGENCY_LOOKS = {
+  important: {icon: 'alert-circle', ink: 'overdue', tint: 'overdueTint'},
+  breaking: {icon: 'flash', ink: 'danger', tint: 'dangerTint'},
+} satisfies Record<string, BadgeLook>;
+
+export const UrgencyBadge: FC<Pick<Article, 'urgency'>> = ({urgency}) => {
+  const {t} = useTranslation();
+  return urgency === 'normal' ? null : (
+    <Badge {...URGENCY_LOOKS[urgency]} label={t(`news.urgency.${urgency}`)} />
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.round,
+  },
+});

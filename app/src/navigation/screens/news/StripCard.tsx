@@ -1,0 +1,58 @@
+import type {FC, PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'src/components/ui/Text';
+import {useTheme} from 'src/contexts/ThemeContext';
+import {isolate} from 'src/i18n';
+import {type ColorRole, RADIUS} from 'src/theme';
+
+type Props = PropsWithChildren<{
+  /** Where the content comes from. */
+  origin: string;
+  badge?: ReactNode;
+  edge?: ColorRole;
+}>;
+
+/** A bordered card under a strip that names its origin. */
+export const StripCard: FC<Props> = ({
+  origin,
+  badge,
+  edge = 'divider',
+  children,
+}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.card, {borderColor: colors[edge]}]}>
+      <View style={[styles.strip, {backgroundColor: colors.raised}]}>
+        <Text
+          variant="help"
+          color="secondary"
+          numberOfLines={1}
+          style={styles.origin}>
+          {isolate(origin)}
+        </Text>
+        {badge}
+      </View>
+      <View style={styles.body}>{children}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    marginBottom: 12,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+  },
+  strip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingStart: 14,
+    paddingEnd: 8,
+    paddingVertical: 4,
+  },
+  origin: {flex: 1},
+  body: {gap: 4, paddingHorizontal: 14, paddingVertical: 12},
+});

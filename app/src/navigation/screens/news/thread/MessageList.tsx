@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Message, Thread} from '@safety/core';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type FC, useEffect, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {EmptyState} from 'src/components/ui/EmptyState';
+import {Row} from 'src/components/ui/Row';
+import {Text} from 'src/components/ui/Text';
+import {useAccount} from 'src/contexts/RuntimeContext';
+import type {FeedView} from 'src/hooks/news/useFeed';
+import {GUTTER} from 'src/theme';
+
+import {EmptyList, MoreButton} from '../ListState';
+import {WrittenText} from '../WrittenText';
+import {MessageBubble} from './MessageBubble';
+
+type Props = {thread: Thread; view: FeedView<Message>};
+
+const FOLLOW_THE_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
+
+const Opening: FC<Pick<Props, 'thread'>> = ({thread: {title, articleId}}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.opening}>
+      <WrittenText role="heading" aria-level={2} variant="heading">
+        {title}
+      </WrittenText>
+      <Text variant="help" color="muted">
+        {t('threads.notVerified')}
+      </Text>
+      {articleId && (
+        <Row
+          icon="newspaper-outline"
+          title={t('threads.readArticle')}
+          onPress={() =>
+            navigation.navigate('Article', {articleId}, {pop: true})
+          }
+        />
+      )}
+    </View>
+  );
+};
+
+/** Oldest at the top, opening on the newest. */
+export const MessageList: FC<Props> = ({thread, view}) => {
+  const {t} = useTranslation();
+  const {accountId} = useAccount();
+  const list = useRef<FlashListRef<Message>>(null);
+  const messages = useMemo(() => [...view.listed].reverse(), [view.listed]);
+
+  const [newest] = view.listed;
+  const myNewestId = newest?.authorId === accountId && newest.id;
+  useEffect(() => {
+    if (myNewestId) list.current?.scrollToEnd();
+  }, [myNewestId]);
+
+  const header = (
+    <>
+      <Opening thread={thread} />
+      <MoreButton view={view} label={t('threads.earlier')} />
+    </>
+  );
+
+  return messages.length === 0 ? (
+    <ScrollView contentContainerStyle={styles.content}>
+      {header}
+      <EmptyList view={view}>
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('threads.noMessages')}
+        />
+      </EmptyList>
+    </ScrollView>
+  ) : (
+    <FlashList
+      ref={list}
+      data={messages}
+      keyExtractor={({id}) => id}
+      renderItem={({item}) => (
+        <MessageBubble
+          message={item}
+          onRemoved={removal => view.change({kind: 'removed', removal})}
+        />
+      )}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      maintainVisibleContentPosition={FOLLOW_THE_END}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: GUTTER, paddingBottom: 8},
+  opening: {gap: 4, paddingBottom: 12},
+});

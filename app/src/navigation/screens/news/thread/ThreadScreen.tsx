@@ -1,0 +1,60 @@
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getThread} from 'src/apis/threads';
+import {IconButton} from 'src/components/buttons/IconButton';
+import {EmptyState} from 'src/components/ui/EmptyState';
+import {Screen} from 'src/components/ui/Screen';
+import {useIsAdmin} from 'src/hooks/admin/useIsAdmin';
+import {useEntry} from 'src/hooks/news/useEntry';
+import {useLeaveGuard} from 'src/hooks/system/useLeaveGuard';
+import {useDraft} from 'src/hooks/threads/useDraft';
+import {useMessages} from 'src/hooks/threads/useMessages';
+import type {ScreenProps} from 'src/navigation/routes';
+import {threadsSource} from 'src/sync/community/sources';
+
+import {FeedBanner} from '../FeedBanner';
+import {Pending} from '../ListState';
+import {Composer} from './Composer';
+import {MessageList} from './MessageList';
+
+export const ThreadScreen: FC<ScreenProps<'Thread'>> = ({
+  navigation,
+  route,
+}) => {
+  const {t} = useTranslation();
+  const {threadId} = route.params;
+  const isAdmin = useIsAdmin();
+  const entry = useEntry(threadsSource, getThread, threadId);
+  const messages = useMessages(threadId);
+  const draft = useDraft(threadId, messages);
+  const thread = entry.item;
+  useLeaveGuard(thread !== undefined && draft.text.trim() !== '');
+
+  return (
+    <Screen
+      isFixed
+      title={t('threads.one')}
+      banner={thread && <FeedBanner of={messages.feed} />}
+      action={
+        isAdmin &&
+        thread && (
+          <IconButton
+            icon="create-outline"
+            label={t('admin.thread.edit')}
+            onPress={() => navigation.navigate('ThreadEditor', {thread})}
+          />
+        )
+      }>
+      {thread ? (
+        <>
+          <MessageList thread={thread} view={messages} />
+          <Composer draft={draft} isLocked={thread.locked} />
+        </>
+      ) : entry.isGone ? (
+        <EmptyState icon="chatbubbles-outline" title={t('threads.gone')} />
+      ) : (
+        <Pending hasFailed={entry.hasFailed} onRetry={entry.refetch} />
+      )}
+    </Screen>
+  );
+};
