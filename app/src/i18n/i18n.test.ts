@@ -15,7 +15,7 @@ const PLURAL = /_(zero|one|two|few|many|other)$/;
 // Arabic says "a minute" and "two minutes" without a numeral.
 const COUNT_IS_OPTIONAL = /_(zero|one|two)$/;
 const PLACEHOLDER = /{{-?\s*(\w+)[^}]*}}/g;
-const SAME_IN_BOTH = ['languages.en'];
+const SAME_IN_BOTH = ['languages.en', 'shelters.apps.waze'];
 
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>
