@@ -35,6 +35,8 @@ export const freePort = async (): Promise<number> => {
 };
 
 export type Program = {
+  pid: number;
+  isRunning: () => boolean;
   output: () => string;
   /** Resolves to the exit code, or null if the signal ended it. */
   end: (signal: NodeJS.Signals) => Promise<number | null>;
@@ -63,6 +65,8 @@ export const startProgram = async (
     );
   });
   return {
+    pid: child.pid!,
+    isRunning: () => child.exitCode === null && child.signalCode === null,
     output: () => output,
     end: async signal => {
       child.kill(signal);
