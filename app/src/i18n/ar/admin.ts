@@ -1,5 +1,5 @@
 export const admin = {
-  title: 'الإدارة',
+  title: 'الإشراف',
   sections: {
     news: 'الأخبار',
     threads: 'النقاشات',
@@ -30,7 +30,8 @@ export const admin = {
     remove: 'سحب الخبر',
     discuss: 'بدء نقاش',
     breakingTitle: 'هل تريد إرساله خبرًا عاجلًا؟',
-    breakingBody: 'سيُنبَّه الجميع إلى «{{title}}» بصوت، حتى في وضع النوم.',
+    breakingBody:
+      'سيرنّ «{{title}}» على كل هاتف متصل، حتى في وضع النوم. ويصل إلى البقية عند فتح التطبيق.',
     breakingConfirm: 'نبّه الجميع',
     correctTitle: 'هل تريد نشر هذا التصحيح؟',
     correctBody:

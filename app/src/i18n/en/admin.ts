@@ -32,7 +32,7 @@ export const admin = {
     discuss: 'Start a discussion',
     breakingTitle: 'Send as breaking news?',
     breakingBody:
-      '“{{title}}” notifies everyone with sound, even in sleep mode.',
+      '“{{title}}” rings every connected phone, even in sleep mode. The rest get it when they next open the app.',
     breakingConfirm: 'Notify everyone',
     correctTitle: 'Publish this correction?',
     correctBody:

@@ -61,6 +61,32 @@ export const MapScreen: FC = () => {
   const open = (chosen: Shelter[]) =>
     openSheet(ShelterSheet, {ids: chosen.map(({id}) => id)});
 
+  const controls = (
+    <View style={styles.controls}>
+      <HouseBanner />
+      {hasAny && (
+        <View style={styles.filter}>
+          <Pill
+            role="checkbox"
+            label={t('shelters.openOnly')}
+            isSelected={isOpenOnly}
+            onPress={() => setOpenOnly(!isOpenOnly)}
+          />
+          <Text variant="label" color="muted">
+            {t('shelters.cluster', {count: shelters.length})}
+          </Text>
+        </View>
+      )}
+      {hasAny && (!hasMapKey || choice === 'tilesFailed') && (
+        <Banner
+          tone="plain"
+          icon="map-outline"
+          message={t(hasMapKey ? 'shelters.tilesFailed' : 'shelters.noMap')}
+        />
+      )}
+    </View>
+  );
+
   return (
     <Screen
       isFixed
@@ -77,37 +103,18 @@ export const MapScreen: FC = () => {
           />
         )
       }>
-      <View style={styles.controls}>
-        <HouseBanner />
-        {hasAny && (
-          <View style={styles.filter}>
-            <Pill
-              role="checkbox"
-              label={t('shelters.openOnly')}
-              isSelected={isOpenOnly}
-              onPress={() => setOpenOnly(!isOpenOnly)}
-            />
-            <Text variant="label" color="muted">
-              {t('shelters.cluster', {count: shelters.length})}
-            </Text>
-          </View>
-        )}
-        {hasAny && (!hasMapKey || choice === 'tilesFailed') && (
-          <Banner
-            tone="plain"
-            icon="map-outline"
-            message={t(hasMapKey ? 'shelters.tilesFailed' : 'shelters.noMap')}
-          />
-        )}
-      </View>
       {showsMap ? (
-        <DeferredMap
-          shelters={shelters}
-          onOpen={open}
-          onTilesFailed={onTilesFailed}
-        />
+        <>
+          <View style={styles.inset}>{controls}</View>
+          <DeferredMap
+            shelters={shelters}
+            onOpen={open}
+            onTilesFailed={onTilesFailed}
+          />
+        </>
       ) : (
         <ShelterList
+          header={controls}
           view={view}
           shelters={shelters}
           onPress={shelter => open([shelter])}
@@ -136,7 +143,8 @@ export const MapScreen: FC = () => {
 };
 
 const styles = StyleSheet.create({
-  controls: {gap: 10, paddingHorizontal: GUTTER, paddingBottom: 10},
+  inset: {paddingHorizontal: GUTTER},
+  controls: {gap: 10, paddingBottom: 10},
   filter: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,7 +6,6 @@ import {SearchField} from 'src/components/input/SearchField';
 import {EmptyState} from 'src/components/ui/EmptyState';
 import {foldForSearch} from 'src/helpers/search';
 import type {FeedView} from 'src/hooks/news/useFeed';
-import {GUTTER} from 'src/theme';
 
 import {FeedList} from '../news/FeedList';
 import {ShelterRow} from './ShelterRow';
@@ -14,6 +13,8 @@ import {ShelterRow} from './ShelterRow';
 type Props = {
   view: FeedView<Shelter>;
   shelters: Shelter[];
+  /** Scrolls with the list, which a small screen needs. */
+  header?: ReactElement;
   empty: ReactElement;
   onPress(shelter: Shelter): void;
 };
@@ -21,7 +22,13 @@ type Props = {
 const STATUS_ORDER = {open: 0, full: 1, closed: 2};
 
 /** Open shelters first, then by name, under a search field. */
-export const ShelterList: FC<Props> = ({view, shelters, empty, onPress}) => {
+export const ShelterList: FC<Props> = ({
+  view,
+  shelters,
+  header,
+  empty,
+  onPress,
+}) => {
   const {t, i18n} = useTranslation();
   const [query, setQuery] = useState('');
 
@@ -41,34 +48,35 @@ export const ShelterList: FC<Props> = ({view, shelters, empty, onPress}) => {
     .map(({shelter}) => shelter);
 
   return (
-    <>
-      {shelters.length > 0 && (
-        <View style={styles.search}>
-          <SearchField
-            label={t('shelters.search')}
-            value={query}
-            onChangeText={setQuery}
-          />
+    <FeedList
+      header={
+        <View style={styles.header}>
+          {header}
+          {shelters.length > 0 && (
+            <SearchField
+              label={t('shelters.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          )}
         </View>
+      }
+      view={view}
+      items={matches}
+      render={shelter => (
+        <ShelterRow shelter={shelter} onPress={() => onPress(shelter)} />
       )}
-      <FeedList
-        view={view}
-        items={matches}
-        render={shelter => (
-          <ShelterRow shelter={shelter} onPress={() => onPress(shelter)} />
-        )}
-        empty={
-          shelters.length > 0 ? (
-            <EmptyState icon="search" title={t('shelters.noMatch')} />
-          ) : (
-            empty
-          )
-        }
-      />
-    </>
+      empty={
+        shelters.length > 0 ? (
+          <EmptyState icon="search" title={t('shelters.noMatch')} />
+        ) : (
+          empty
+        )
+      }
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: GUTTER, paddingBottom: 4},
+  header: {paddingBottom: 4},
 });

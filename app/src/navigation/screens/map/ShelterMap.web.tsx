@@ -106,18 +106,24 @@ export const ShelterMap: FC<ShelterMapProps> = props => {
       <View style={styles.zoom}>
         <IconButton
           icon="add"
-          fill="page"
+          color="accent"
+          fill="accentTint"
           label={t('shelters.zoomIn')}
           onPress={() => setCamera(zoomed(1))}
         />
         <IconButton
           icon="remove"
-          fill="page"
+          color="accent"
+          fill="accentTint"
           label={t('shelters.zoomOut')}
           onPress={() => setCamera(zoomed(-1))}
         />
       </View>
-      <Text variant="caption" color="secondary" style={styles.credit}>
+      <Text
+        variant="caption"
+        color="secondary"
+        maxFontSizeMultiplier={1}
+        style={styles.credit}>
         {t('shelters.credit')}
       </Text>
     </View>
@@ -129,5 +135,5 @@ const styles = StyleSheet.create({
   pin: {position: 'absolute'},
   pressed: {opacity: 0.7},
   zoom: {position: 'absolute', end: GUTTER, bottom: GUTTER, gap: 8},
-  credit: {position: 'absolute', start: 8, bottom: 4},
+  credit: {pointerEvents: 'none', position: 'absolute', start: 8, bottom: 4},
 });

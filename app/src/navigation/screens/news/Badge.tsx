@@ -40,6 +40,7 @@ export const UrgencyBadge: FC<Pick<Article, 'urgency'>> = ({urgency}) => {
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

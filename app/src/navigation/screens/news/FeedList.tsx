@@ -11,6 +11,7 @@ type Props<Item> = {
   /** Instead of all that the feed lists. */
   items?: Item[];
   render(item: Item): ReactElement;
+  header?: ReactElement;
   empty: ReactElement;
 };
 
@@ -22,6 +23,7 @@ export const FeedList = <Item extends {id: string}>({
   view,
   items = view.listed,
   render,
+  header,
   empty,
 }: Props<Item>): ReactElement => (
   <FlashList
@@ -34,6 +36,7 @@ export const FeedList = <Item extends {id: string}>({
       paddingHorizontal: GUTTER,
       paddingBottom: useBottomSpace() + GUTTER,
     }}
+    ListHeaderComponent={header}
     ListEmptyComponent={<EmptyList view={view}>{empty}</EmptyList>}
     ListFooterComponent={<MoreButton view={view} />}
   />

@@ -1,9 +1,9 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'src/components/ui/Text';
 import {useTheme} from 'src/contexts/ThemeContext';
-import {isolate} from 'src/i18n';
 import {type ColorRole, RADIUS} from 'src/theme';
+
+import {WrittenText} from './WrittenText';
 
 type Props = PropsWithChildren<{
   /** Where the content comes from. */
@@ -23,13 +23,9 @@ export const StripCard: FC<Props> = ({
   return (
     <View style={[styles.card, {borderColor: colors[edge]}]}>
       <View style={[styles.strip, {backgroundColor: colors.raised}]}>
-        <Text
-          variant="help"
-          color="secondary"
-          numberOfLines={1}
-          style={styles.origin}>
-          {isolate(origin)}
-        </Text>
+        <WrittenText variant="help" color="secondary" numberOfLines={1}>
+          {origin}
+        </WrittenText>
         {badge}
       </View>
       <View style={styles.body}>{children}</View>
@@ -48,11 +44,11 @@ const styles = StyleSheet.create({
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 8,
     paddingStart: 14,
     paddingEnd: 8,
     paddingVertical: 4,
   },
-  origin: {flex: 1},
   body: {gap: 4, paddingHorizontal: 14, paddingVertical: 12},
 });

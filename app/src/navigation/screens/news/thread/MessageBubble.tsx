@@ -83,7 +83,7 @@ export const MessageBubble: FC<Props> = ({message, onRemoved}) => {
 };
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'center', paddingVertical: 4},
+  line: {flexDirection: 'row', alignItems: 'center', paddingBottom: 8},
   myLine: {flexDirection: 'row-reverse'},
   bubble: {
     minWidth: '35%',

@@ -12,7 +12,6 @@ import type {FeedView} from 'src/hooks/news/useFeed';
 import {GUTTER} from 'src/theme';
 
 import {EmptyList, MoreButton} from '../ListState';
-import {WrittenText} from '../WrittenText';
 import {MessageBubble} from './MessageBubble';
 
 type Props = {thread: Thread; view: FeedView<Message>};
@@ -22,14 +21,11 @@ const FOLLOW_THE_END = {
   autoscrollToBottomThreshold: 0.2,
 };
 
-const Opening: FC<Pick<Props, 'thread'>> = ({thread: {title, articleId}}) => {
+const Opening: FC<Pick<Props, 'thread'>> = ({thread: {articleId}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.opening}>
-      <WrittenText role="heading" aria-level={2} variant="heading">
-        {title}
-      </WrittenText>
       <Text variant="help" color="muted">
         {t('threads.notVerified')}
       </Text>
@@ -97,6 +93,6 @@ export const MessageList: FC<Props> = ({thread, view}) => {
 };
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: GUTTER, paddingBottom: 8},
-  opening: {gap: 4, paddingBottom: 12},
+  content: {paddingHorizontal: GUTTER},
+  opening: {gap: 4, paddingVertical: 12},
 });

@@ -1,9 +1,11 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {getThread} from 'src/apis/threads';
 import {IconButton} from 'src/components/buttons/IconButton';
 import {EmptyState} from 'src/components/ui/EmptyState';
 import {Screen} from 'src/components/ui/Screen';
+import {useTheme} from 'src/contexts/ThemeContext';
 import {useIsAdmin} from 'src/hooks/admin/useIsAdmin';
 import {useEntry} from 'src/hooks/news/useEntry';
 import {useLeaveGuard} from 'src/hooks/system/useLeaveGuard';
@@ -11,9 +13,11 @@ import {useDraft} from 'src/hooks/threads/useDraft';
 import {useMessages} from 'src/hooks/threads/useMessages';
 import type {ScreenProps} from 'src/navigation/routes';
 import {threadsSource} from 'src/sync/community/sources';
+import {GUTTER} from 'src/theme';
 
 import {FeedBanner} from '../FeedBanner';
 import {Pending} from '../ListState';
+import {WrittenText} from '../WrittenText';
 import {Composer} from './Composer';
 import {MessageList} from './MessageList';
 
@@ -22,6 +26,7 @@ export const ThreadScreen: FC<ScreenProps<'Thread'>> = ({
   route,
 }) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {threadId} = route.params;
   const isAdmin = useIsAdmin();
   const entry = useEntry(threadsSource, getThread, threadId);
@@ -47,6 +52,16 @@ export const ThreadScreen: FC<ScreenProps<'Thread'>> = ({
       }>
       {thread ? (
         <>
+          <View style={[styles.subject, {borderBottomColor: colors.divider}]}>
+            <WrittenText
+              role="heading"
+              aria-level={2}
+              weight="600"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}>
+              {thread.title}
+            </WrittenText>
+          </View>
           <MessageList thread={thread} view={messages} />
           <Composer draft={draft} isLocked={thread.locked} />
         </>
@@ -58,3 +73,7 @@ export const ThreadScreen: FC<ScreenProps<'Thread'>> = ({
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  subject: {borderBottomWidth: 1, paddingHorizontal: GUTTER, paddingBottom: 8},
+});
