@@ -1,3 +1,5 @@
+import 'src/config/zod';
+
 import {registerRootComponent} from 'expo';
 import {createElement} from 'react';
 import {App} from 'src/App';

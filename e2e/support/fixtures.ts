@@ -31,12 +31,18 @@ export type World = {
   open(person: Person | null, options?: PhoneOptions): Promise<Phone>;
   /** Moves the server's clock and every phone's together. */
   advance(ms: number): Promise<void>;
+  /** Stops every clock at one instant. Timers still run. */
+  freeze(): Promise<void>;
 };
 
 export const test = base.extend<{world: World; samples: boolean}>({
   samples: [false, {option: true}],
   world: async ({browser, samples}, use) => {
-    const clock = createTestClock({start: START, running: true});
+    const running = createTestClock({start: START, running: true});
+    let frozenAt = null;
+    const clock = Object.assign(() => frozenAt ?? running(), {
+      advance: running.advance,
+    });
     const serverLog: string[] = [];
     const server = await startTestServer({
       clock,
@@ -60,6 +66,12 @@ export const test = base.extend<{world: World; samples: boolean}>({
         );
         phones.push(phone);
         return phone;
+      },
+      async freeze() {
+        frozenAt = clock();
+        await Promise.all(
+          phones.map(({context}) => context.clock.setFixedTime(frozenAt)),
+        );
       },
       async advance(ms) {
         clock.advance(ms);

@@ -26,7 +26,6 @@ export type ScreenProps<Name extends keyof Routes> = StackScreenProps<
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its route types
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
     interface RootParamList extends Routes {}

@@ -1,6 +1,7 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 import type {CheckInMode} from '@safety/core';
 
+import {profileReceived} from './meSlice';
 import {checkInQueued} from './outboxSlice';
 import type {SliceEntry} from './persistence';
 
@@ -8,12 +9,15 @@ type SettingsState = {
   reminderLeadMinutes: number;
   staysConnected: boolean;
   lastMinutes: Record<CheckInMode, number>;
+  /** Deletion was asked for, and the server has not shown the account since. */
+  mayBeDeleted: boolean;
 };
 
 const initialState: SettingsState = {
   reminderLeadMinutes: 30,
   staysConnected: true,
   lastMinutes: {active: 180, sleep: 480},
+  mayBeDeleted: false,
 };
 
 const slice = createSlice({
@@ -25,6 +29,9 @@ const slice = createSlice({
     },
   },
   extraReducers: builder => {
+    builder.addCase(profileReceived, state => {
+      state.mayBeDeleted = false;
+    });
     builder.addCase(checkInQueued, (state, {payload: {request}}) => {
       state.lastMinutes[request.mode] = request.durationMinutes;
     });

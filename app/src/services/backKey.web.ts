@@ -2,9 +2,14 @@ import type {Unsubscribe} from './types';
 
 let listeners: (() => void)[] = [];
 
-document.addEventListener('keydown', event => {
-  if (event.key === 'Escape') listeners.at(-1)?.();
-});
+// Captured, since text fields stop their keys from bubbling.
+document.addEventListener(
+  'keydown',
+  event => {
+    if (event.key === 'Escape') listeners.at(-1)?.();
+  },
+  {capture: true},
+);
 
 /** Escape stands in for Android's Back, and goes to the latest listener. */
 export const onBackKey = (listener: () => void): Unsubscribe => {

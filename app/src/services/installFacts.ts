@@ -10,5 +10,4 @@ export const installFacts = {
     AsyncStorage.getItem(PREFIX + fact),
   write: (fact: Fact, value = 'yes'): Promise<void> =>
     AsyncStorage.setItem(PREFIX + fact, value),
-  ownsKey: (key: string): boolean => key.startsWith(PREFIX),
 };

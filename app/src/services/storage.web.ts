@@ -10,8 +10,4 @@ export const storage: KeyValueStorage = {
   getItem: async key => areaFor(key).getItem(key),
   setItem: async (key, value) => areaFor(key).setItem(key, value),
   removeItem: async key => areaFor(key).removeItem(key),
-  getAllKeys: async () => [
-    ...Object.keys(sessionStorage).filter(belongsToTab),
-    ...Object.keys(localStorage),
-  ],
 };

@@ -33,7 +33,10 @@ export const syncInbox = (scope: Scope): void => {
     const state = store.getState();
     for (const alert of selectUnseenAlerts(state)) {
       const name = selectNameOf(state, alert.senderId, alert.senderName);
-      ring(scope, alertNotification(alert, name));
+      // One first heard of after it ended is no alarm, and needs no all-clear.
+      const isOnlyNews = alert.resolvedAt && !hasRung(scope, alert.id);
+      const id = isOnlyNews ? `${alert.id}:ended` : alert.id;
+      ring(scope, alertNotification(alert, name), id);
     }
   };
   scope.watch(selectUnseenAlerts, ringUnseenAlerts);

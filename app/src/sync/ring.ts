@@ -9,10 +9,14 @@ export const hasRung = ({store}: Scope, id: string): boolean =>
   store.getState().rung.ids.includes(id);
 
 /** Rings once an id, however often it arrives. Sleep silences plain notices. */
-export const ring = (scope: Scope, notification: LocalNotification): void => {
+export const ring = (
+  scope: Scope,
+  notification: LocalNotification,
+  id = notification.id,
+): void => {
   const {store, clock, services} = scope;
-  if (scope.isOver() || hasRung(scope, notification.id)) return;
-  store.dispatch(rang(notification.id));
+  if (scope.isOver() || hasRung(scope, id)) return;
+  store.dispatch(rang(id));
   void store.save('rung');
 
   const myStatus = deriveStatus(selectMyCard(store.getState()), clock.now());

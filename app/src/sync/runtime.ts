@@ -12,6 +12,7 @@ import {
   trialSubjectChanged,
 } from 'src/redux/deviceStore';
 import {profileReceived} from 'src/redux/meSlice';
+import {settingsChanged} from 'src/redux/settingsSlice';
 import {
   ALL_SLICES,
   type AppState,
@@ -89,8 +90,12 @@ export const createRuntime = (services: Services): Runtime => {
         // An unreadable keychain fails the call, and is tried again on the next.
         readToken: async () =>
           (token ??= account.isOver() ? null : await tokenStorage.read()),
-        // The outbox stays, to be sent when the same account returns.
-        onUnauthorized: () => void leave(account, CACHE_SLICES, true),
+        // The outbox stays, to be sent when the same account returns. But if a
+        // deletion's reply was lost, this is how the phone learns that it worked.
+        onUnauthorized: () =>
+          void (store.getState().settings.mayBeDeleted
+            ? forget(account)
+            : leave(account, CACHE_SLICES, true)),
       },
     });
     setAuth({name: 'signedIn', store, account});
@@ -124,6 +129,11 @@ export const createRuntime = (services: Services): Runtime => {
         })
         .catch(() => {});
     }
+  };
+
+  const forget = (account: Account) => {
+    device.dispatch(trialSubjectChanged(null));
+    return leave(account, ALL_SLICES);
   };
 
   let language: string | undefined;
@@ -179,14 +189,11 @@ export const createRuntime = (services: Services): Runtime => {
     async deleteAccount() {
       if (auth.name !== 'signedIn') return;
       const {account} = auth;
+      account.store.dispatch(settingsChanged({mayBeDeleted: true}));
       await deleteAccount(account.http);
-      device.dispatch(trialSubjectChanged(null));
-      await leave(account, ALL_SLICES);
-      // The server's own 401 may have ended the session first, erasing less.
+      await forget(account);
+      // A 401 may have ended the session first, and erased less.
       await eraseSlices(storage, account.accountId, ALL_SLICES);
-      device.dispatch(
-        sessionChanged({accountId: null, wasEndedByServer: false}),
-      );
     },
     async stop() {
       cleanUps.splice(0).forEach(cleanUp => cleanUp());

@@ -76,6 +76,7 @@ export const Screen: FC<Props> = ({
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, {paddingBottom}]}>
             {children}

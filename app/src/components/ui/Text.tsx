@@ -35,6 +35,7 @@ export const Text: FC<Props> = ({
   );
   return (
     <NativeText
+      {...(props.role === 'heading' && {'aria-level': 1})}
       {...props}
       style={[
         styles.base,

@@ -15,7 +15,7 @@ export const notifications = {
     },
     due: {
       title: 'Check in now',
-      body: 'Your check-in was due at {{time}}. Friends see you as overdue.',
+      body: 'Your check-in was due at {{time}}. Tell your friends that you are safe.',
     },
     alert: 'Emergency alert from {{name}}',
     alertEnded: '{{name}} raised an alert, and has since ended it',

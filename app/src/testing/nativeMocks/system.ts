@@ -56,7 +56,6 @@ export const systemModules = {
       getItem: async key => phone.storage.get(key) ?? null,
       setItem: async (key, value) => void phone.storage.set(key, value),
       removeItem: async key => void phone.storage.delete(key),
-      getAllKeys: async () => [...phone.storage.keys()],
     },
   }),
   'react-native-keychain': () => ({

@@ -24,15 +24,25 @@ export const ReminderWarning: FC = () => {
   const {navigate} = useNavigation();
   const {checkIn} = useAppSelector(selectMyCard);
   const isMuted = useNotificationPermission().permission === 'denied';
-  const isInexact = useSystemChecks().some(
+  const inexact = useSystemChecks().find(
     check => check.name === 'exactAlarms' && !check.isGranted,
   );
-  if (!checkIn || !(isMuted || isInexact)) return null;
+  if (!checkIn) return null;
+  if (isMuted) {
+    return (
+      <Banner
+        icon="notifications-off-outline"
+        message={t('card.notificationsOff')}
+        action={{label: t('card.fix'), onPress: () => navigate('Reach')}}
+      />
+    );
+  }
+  if (!inexact) return null;
   return (
     <Banner
       icon="alarm-outline"
-      message={t(isMuted ? 'card.notificationsOff' : 'card.inexactAlarms')}
-      action={{label: t('card.fix'), onPress: () => navigate('Reach')}}
+      message={t('card.inexactAlarms')}
+      action={{label: t('friends.allow'), onPress: inexact.openSettings}}
     />
   );
 };

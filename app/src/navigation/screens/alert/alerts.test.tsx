@@ -1,0 +1,154 @@
+import {SECOND} from '@safety/core';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {phone, setAppState, tapNotification} from 'src/testing/nativeMocks';
+import {alertFrom, checkInOf, personOf, repliesFor} from 'src/testing/people';
+import {
+  closeApp,
+  emit,
+  pass,
+  press,
+  renderApp,
+  server,
+} from 'src/testing/renderApp';
+
+const isAndroid = process.env.EXPO_OS === 'android';
+const sender = personOf({displayName: 'Sample A'});
+
+const launch = async (checkIn = null, friends = [sender]) => {
+  server.replies = repliesFor({checkIn, friends});
+  await renderApp();
+};
+const receive = async (event, payload) => {
+  act(() => emit(event, payload));
+  await pass();
+};
+const markSeen = async () => {
+  await pass(SECOND);
+  await press('Mark seen');
+};
+const openEmergencySheet = async () => {
+  fireEvent(
+    screen.getByRole('button', {name: 'Emergency'}),
+    'accessibilityAction',
+  );
+  await pass();
+};
+
+test('asleep and in the background, an alert sounds and a notice does not', async () => {
+  await launch(checkInOf({mode: 'sleep', minutes: 480}));
+  act(() => setAppState('background'));
+  const alert = alertFrom(sender, {note: 'Sample note'});
+  await receive('alert:new', alert);
+  await receive('notice:new', {
+    id: 'notice',
+    kind: 'overdue',
+    aboutUserId: sender.userId,
+    aboutName: 'Sample A',
+  });
+
+  const {shown} = phone.notifications;
+  expect(shown.get(alert.id)).toMatchObject({
+    title: 'Emergency alert from Sample A',
+    body: 'Sitra\nSample note',
+    ...(isAndroid
+      ? {channelId: 'alerts'}
+      : {interruptionLevel: 'timeSensitive'}),
+  });
+  expect(shown.get(alert.id).sound).toBeTruthy();
+  expect(shown.get('notice').sound).toBeFalsy();
+});
+
+test('alerts queue up, offer Call only with a number, and stay seen after a restart', async () => {
+  await launch();
+  await receive('alert:new', alertFrom(sender, {note: 'First'}));
+  await pass(SECOND);
+  await receive(
+    'alert:new',
+    alertFrom(sender, {note: 'Second', senderPhone: '+447700900123'}),
+  );
+  expect(screen.getByText('First')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Call'})).toBeNull();
+
+  await markSeen();
+  // A double tap must not dismiss the next one unread.
+  await press('Mark seen');
+  await press('Call');
+  expect(phone.links.opened).toEqual(['tel:+447700900123']);
+  await markSeen();
+
+  await renderApp();
+  expect(screen.queryByText('Emergency alert')).toBeNull();
+  expect(phone.notifications.shown.size).toBe(0);
+});
+
+test('a tap that launches the app opens that alert, with no server', async () => {
+  await launch();
+  const tapped = alertFrom(sender, {note: 'Second'});
+  await receive('alert:new', alertFrom(sender, {note: 'First'}));
+  await receive('alert:new', tapped);
+  await closeApp();
+  server.replies = {};
+  tapNotification(tapped.id);
+  await renderApp();
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('a screen reader raises an alert without holding; unsent, it offers 999 and SMS', async () => {
+  await launch(checkInOf({region: 'Hidd'}));
+  await openEmergencySheet();
+  const note = screen.getByLabelText('Note (optional)');
+  fireEvent.changeText(note, '😀'.repeat(141));
+  expect(screen.getByText('Use at most 140 characters.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Send alert'})).toBeDisabled();
+  fireEvent.changeText(note, 'Stairs & roof?');
+  await press('Send alert');
+
+  expect(screen.getByText('Alert will send when online')).toBeOnTheScreen();
+  expect(phone.location.requests).toEqual([]);
+  await press('Call 999');
+  await press('Send an SMS');
+  const body =
+    'Emergency: I need help. Stairs & roof? Last check-in: Hidd, Bahrain.';
+  expect(phone.links.opened).toEqual([
+    'tel:999',
+    expect.stringContaining(`body=${encodeURIComponent(body)}`),
+  ]);
+});
+
+test('with no friends the sheet says that nobody would get it', async () => {
+  await launch(null, []);
+  await openEmergencySheet();
+  expect(screen.getByText(/nobody would get this alert/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Call 999'})).toBeOnTheScreen();
+  expect(screen.getByText('Region not shared')).toBeOnTheScreen();
+});
+
+test('the background service runs by default on Android only, and has a switch', async () => {
+  await launch();
+  await press('More', 'tab');
+  const toggle = screen.queryByRole('switch', {
+    name: 'Get alerts in the background',
+  });
+  expect([toggle !== null, phone.android.service !== null]).toEqual([
+    isAndroid,
+    isAndroid,
+  ]);
+  if (toggle) fireEvent.press(toggle);
+  await pass();
+  expect(phone.android.service).toBeNull();
+
+  await press('Will it reach me?');
+  expect(
+    screen.getByText(
+      isAndroid ? /background connection is off/ : /Agree to call each other/,
+    ),
+  ).toBeOnTheScreen();
+  expect(
+    screen.queryByText('Off. Reminders may come up to an hour late.') !== null,
+  ).toBe(isAndroid);
+  await press('Send a test reminder');
+  expect([...phone.notifications.scheduled.values()]).toMatchObject([
+    {title: 'Test reminder'},
+  ]);
+});

@@ -1,0 +1,226 @@
+import {DAY, HOUR, MINUTE, SECOND, toIsoTime} from '@safety/core';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {phone, setAppState} from 'src/testing/nativeMocks';
+import {alertFrom, checkInOf, personOf, repliesFor} from 'src/testing/people';
+import {
+  TEN_O_CLOCK,
+  emit,
+  pass,
+  press,
+  refusal,
+  renderApp,
+  server,
+} from 'src/testing/renderApp';
+
+// Everything readable is drawn through Text, so its calls count the redraws.
+const mockDrawn = [];
+jest.mock('src/components/ui/Text', () => {
+  const {Text} = jest.requireActual('src/components/ui/Text');
+  return {
+    Text: props => {
+      mockDrawn.push(props.children);
+      return Text(props);
+    },
+  };
+});
+
+const ago = minutes => TEN_O_CLOCK - minutes * MINUTE;
+const friend = (displayName, checkIn, alertAt) =>
+  personOf({
+    displayName: `Sample ${displayName}`,
+    checkIn: checkIn && checkInOf(checkIn),
+    alert: alertAt
+      ? alertFrom(
+          {},
+          {createdAt: toIsoTime(alertAt), tappedAt: toIsoTime(alertAt)},
+        )
+      : null,
+  });
+const rows = () =>
+  screen
+    .getAllByRole('button', {name: /^Sample/})
+    .map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
+const names = () =>
+  rows().map(label => label.split(',')[0].replace('Sample ', ''));
+
+const openFriends = async (friends, {isConnected = true} = {}) => {
+  server.replies = repliesFor({friends});
+  await renderApp();
+  if (isConnected) act(() => emit('connect'));
+  await press(/^Friends/, 'tab');
+};
+const fifty = () =>
+  Array.from({length: 50}, (_, index) =>
+    friend(index, {at: ago(5), minutes: 180 + index}),
+  );
+
+test('the worst come first, each group in its own order', async () => {
+  await openFriends([
+    friend('unknown', null),
+    friend('break', {at: ago(300), reason: 'taking_a_break'}),
+    friend('asleep', {mode: 'sleep', minutes: 240, at: ago(230)}),
+    friend('safe late', {minutes: 360}),
+    friend('safe soon', {}),
+    friend('overdue short', {at: ago(70)}),
+    friend('overdue long', {at: ago(200)}),
+    friend('alert old', null, ago(50)),
+    friend('alert new', {}, ago(2)),
+  ]);
+  expect(names()).toEqual([
+    'alert new',
+    'alert old',
+    'overdue long',
+    'overdue short',
+    'safe soon',
+    'safe late',
+    'asleep',
+    'break',
+    'unknown',
+  ]);
+  expect(
+    screen.getByRole('tab', {name: 'Friends, 4 need attention'}),
+  ).toBeOnTheScreen();
+
+  await press('Safe 2', 'radio');
+  expect(names()).toEqual(['safe soon', 'safe late']);
+  await press('All 9', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Search friends'), ' ASLEEP');
+  expect(names()).toEqual(['asleep']);
+  expect(screen.getByText('0:10:00')).toBeOnTheScreen();
+  expect(screen.getByText('until 10:10')).toBeOnTheScreen();
+
+  await press('Home', 'tab');
+  expect(
+    screen.getByRole('button', {name: 'Friends, 2 alerts, 2 overdue'}),
+  ).toBeOnTheScreen();
+});
+
+test('a row reads as one sentence, which the seconds do not change', async () => {
+  await openFriends([friend('One', {at: ago(20), reason: 'at_work'})]);
+  const sentence = [
+    'Sample One, Safe, until 10:40, Manama, last heard 09:40, Said: at work',
+  ];
+  expect(rows()).toEqual(sentence);
+  await pass(3 * SECOND);
+  expect(rows()).toEqual(sentence);
+});
+
+test('without a live connection the list is old, safe expires, and overdue is hedged', async () => {
+  await openFriends([friend('One', {at: ago(59)})]);
+  server.replies = {};
+  await renderApp();
+  await press(/^Friends/, 'tab');
+  expect(rows()[0]).toMatch(/Safe, unconfirmed/);
+  await pass(MINUTE);
+  expect(rows()[0]).toMatch(/Overdue, unconfirmed.*may have checked in since$/);
+  expect(
+    screen.getByText('No live connection. Last updated 10:00'),
+  ).toBeOnTheScreen();
+
+  act(() => emit('connect'));
+  await pass();
+  expect(rows()[0]).toMatch(/unconfirmed/);
+});
+
+test('after 24 h an unresolved alert gives way, and the row still says so', async () => {
+  await openFriends([friend('One', {}, TEN_O_CLOCK - DAY)]);
+  expect(rows()[0]).toMatch(/, Safe, .*alert not resolved$/);
+});
+
+test('rows hold still under a finger, while their statuses stay true', async () => {
+  const [first, second] = [friend('One', {}), friend('Two', {minutes: 180})];
+  await openFriends([first, second]);
+  const row = screen.getByRole('button', {name: /^Sample One/});
+  fireEvent(row, 'touchStart');
+  act(() =>
+    emit('friend:status', {
+      ...friend('Two', {at: ago(90)}),
+      userId: second.userId,
+    }),
+  );
+  await pass(SECOND);
+  expect(names()).toEqual(['One', 'Two']);
+  expect(rows()[1]).toMatch(/Overdue/);
+  fireEvent(row, 'touchEnd');
+  await pass(SECOND);
+  // The list recycles its cells, so their order in the tree says nothing now.
+  const [, top] = screen
+    .UNSAFE_getAllByProps({keyboardShouldPersistTaps: 'handled'})
+    .findLast(list => list.props.data).props.data;
+  expect(top).toEqual({userId: second.userId});
+});
+
+test('with 50 friends a tick redraws only the mounted timers, and none while hidden', async () => {
+  await openFriends(fifty());
+  await pass(2 * SECOND);
+  const drawnIn = async ms => {
+    mockDrawn.length = 0;
+    await pass(ms);
+    return [...mockDrawn];
+  };
+
+  const drawn = await drawnIn(SECOND);
+  expect(drawn).toHaveLength(rows().length);
+  expect(drawn.filter(text => !/^\d:\d\d:\d\d$/.test(text))).toEqual([]);
+
+  act(() => setAppState('background'));
+  expect(await drawnIn(5 * SECOND)).toEqual([]);
+  act(() => setAppState('active'));
+  await press('More', 'tab');
+  await pass(SECOND);
+  expect(await drawnIn(5 * SECOND)).toEqual([]);
+});
+
+test('friends are refetched each minute and at a deadline, in the foreground only', async () => {
+  await openFriends([friend('One', {at: TEN_O_CLOCK - HOUR + 20 * SECOND})]);
+  const fetchesIn = async ms => {
+    server.requests = [];
+    await pass(ms);
+    return server.requests.filter(({call}) => call === 'GET /friends').length;
+  };
+  expect(await fetchesIn(21 * SECOND)).toBe(1);
+  expect(await fetchesIn(40 * SECOND)).toBe(1);
+  act(() => setAppState('background'));
+  expect(await fetchesIn(3 * MINUTE)).toBe(0);
+});
+
+test('with notifications denied, a banner leads to the settings', async () => {
+  Object.assign(phone.notifications, {permission: 'denied', answer: 'denied'});
+  await openFriends([]);
+  // Android does not tell a refusal from a question not yet asked.
+  if (process.env.EXPO_OS === 'android') await press('Allow');
+  await press('Settings');
+  expect(phone.openedSettings).toEqual(['app']);
+});
+
+test('only an iPhone says that alerts need the app open', async () => {
+  await openFriends([]);
+  const line = screen.queryByText(/arrive only while this app is open/);
+  expect(line !== null).toBe(process.env.EXPO_OS === 'ios');
+});
+
+test.each([
+  ['K7M2O', null, 'A code has 6 characters.'],
+  ['كككككك', null, 'A code has only the letters A to Z and digits.'],
+  ['k٧m-201', refusal(409, 'friend_limit'), /already has 50 friends/],
+  ['K7M2OI', refusal(429, 'too_many_attempts'), /10 codes an hour/],
+  ['K7M2OI', undefined, /^Cannot reach the server/],
+])(
+  'the code %s is answered beside the field',
+  async (typed, reply, message) => {
+    await openFriends([friend('One', null)]);
+    server.replies['POST /friend-codes'] = {
+      code: 'AAAAAA',
+      expiresAt: toIsoTime(ago(-1)),
+    };
+    server.replies['POST /friends'] = reply;
+    await press('Add friend');
+    fireEvent.changeText(screen.getByLabelText('Friend’s code'), typed);
+    await press('Connect');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    const tried = server.requests.filter(({call}) => call === 'POST /friends');
+    expect(tried.map(({body}) => body.code)).toEqual(
+      reply === null ? [] : ['K7M2OI'],
+    );
+  },
+);

@@ -1,0 +1,309 @@
+import {HOUR, MINUTE, SECOND} from '@safety/core';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  deliverDueNotifications,
+  phone,
+  setAppState,
+  setNetwork,
+  tapNotification,
+} from 'src/testing/nativeMocks';
+import {checkInOf, personOf, repliesFor} from 'src/testing/people';
+import {
+  TEN_O_CLOCK,
+  pass,
+  press,
+  refusal,
+  renderApp,
+  server,
+} from 'src/testing/renderApp';
+
+const isAndroid = process.env.EXPO_OS === 'android';
+const TEHRAN = {latitude: 35.69, longitude: 51.39};
+
+const launch = async (checkIn = null) => {
+  server.replies = repliesFor({checkIn, friends: [personOf()]});
+  await renderApp();
+};
+const sent = () =>
+  server.requests
+    .filter(({call}) => call === 'POST /check-ins')
+    .map(({body}) => body);
+const reminders = () =>
+  [...phone.notifications.scheduled.values()].map(({at, body, sound}) => ({
+    minute: (at - TEN_O_CLOCK) / MINUTE,
+    body,
+    sounds: Boolean(sound),
+  }));
+const lockScreenTimers = () =>
+  isAndroid
+    ? [...phone.android.ongoing.values()].filter(
+        ({id}) => id !== phone.android.service?.id,
+      )
+    : phone.liveActivities.shown;
+const reopen = async () => {
+  act(() => setAppState('background'));
+  act(() => setAppState('active'));
+  await pass();
+};
+
+describe('timer', () => {
+  test('a check-in reads its full length, and a renewal is two taps from now', async () => {
+    await launch();
+    await press('Check in');
+    await press('6 h', 'radio');
+    await press("I'm safe");
+    expect(screen.getByText('6:00:00')).toBeOnTheScreen();
+    expect(screen.getByText('Friends can see this')).toBeOnTheScreen();
+
+    await pass(10 * SECOND);
+    await press('Check in');
+    await press("I'm safe");
+    expect(screen.getByText('6:00:00')).toBeOnTheScreen();
+    expect(sent().map(body => body.durationMinutes)).toEqual([360, 360]);
+  });
+
+  test('timers frozen from 10:05 to 10:45 show 0:15:00 in the first frame', async () => {
+    await launch(checkInOf());
+    act(() => setAppState('background'));
+    await pass(5 * MINUTE);
+    jest.setSystemTime(TEN_O_CLOCK + 45 * MINUTE);
+    act(() => setAppState('active'));
+    expect(screen.getByText('0:15:00')).toBeOnTheScreen();
+    await pass();
+  });
+
+  test('Safe turns Overdue at its instant, with no word from the server', async () => {
+    await launch(checkInOf({at: TEN_O_CLOCK - HOUR + 2400}));
+    server.replies = {};
+    await pass(2399);
+    expect(screen.getByText('Safe')).toBeOnTheScreen();
+    expect(screen.getByText('0:00:01')).toBeOnTheScreen();
+    await pass(1);
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
+    expect(screen.queryByText('Safe')).toBeNull();
+    expect(lockScreenTimers()).toEqual([]);
+  });
+
+  test('setting the clock back while offline does not prolong Safe', async () => {
+    await launch(checkInOf({at: TEN_O_CLOCK - HOUR + 5 * SECOND}));
+    server.replies = {};
+    jest.setSystemTime(TEN_O_CLOCK - 3 * HOUR);
+    await pass(5 * SECOND);
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
+  });
+
+  test('the sheet says when a renewal brings the deadline forward', async () => {
+    await launch(checkInOf({minutes: 1440}));
+    await press('Check in');
+    const warning = 'This brings your deadline forward from 10:00 tomorrow.';
+    expect(screen.getByText(warning)).toBeOnTheScreen();
+    await press('24 h', 'radio');
+    expect(screen.queryByText(warning)).toBeNull();
+  });
+
+  test('the card says Sending, then what friends still see', async () => {
+    await launch(checkInOf({at: TEN_O_CLOCK - 2 * HOUR}));
+    let fail;
+    server.replies['POST /check-ins'] = () =>
+      new Promise((_, reject) => (fail = reject));
+    await press('Check in');
+    await press("I'm safe");
+    expect(screen.getByText('Sending')).toBeOnTheScreen();
+    fail(new Error('timeout'));
+    await pass();
+    expect(
+      screen.getByText('Not sent yet: friends still see you as overdue'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a refused check-in leaves the card and says why', async () => {
+    await launch();
+    server.replies['POST /check-ins'] = refusal(400, 'invalid_request');
+    await press('Check in');
+    await press("I'm safe");
+    expect(screen.getByText(/^Your check-in was not sent/)).toBeOnTheScreen();
+    expect(screen.getByText('Unknown')).toBeOnTheScreen();
+  });
+
+  test('a reason goes with one check-in, and is not carried to the next', async () => {
+    await launch();
+    await press('Check in');
+    await press(/If I go quiet/);
+    await press('Low battery', 'radio');
+    await press("I'm safe");
+    expect(screen.getByText('Said: low battery')).toBeOnTheScreen();
+    await press('Check in');
+    await press("I'm safe");
+    expect(sent().map(body => body.reason)).toEqual(['low_battery', null]);
+  });
+
+  test('three check-ins in a row leave one lock-screen timer', async () => {
+    await launch();
+    for (const length of ['1 h', '3 h', '6 h']) {
+      await press('Check in');
+      await press(length, 'radio');
+      await press("I'm safe");
+    }
+    expect(lockScreenTimers()).toHaveLength(1);
+    expect(JSON.stringify(lockScreenTimers())).toContain('Check in by 16:00');
+  });
+});
+
+describe('region', () => {
+  test('the sheet shows the city of one fix before anything is shared', async () => {
+    await launch();
+    await press('Check in');
+    expect(screen.getByText('Manama, Bahrain')).toBeOnTheScreen();
+    expect(phone.location.requests).toHaveLength(1);
+    expect(sent()).toEqual([]);
+  });
+
+  test('a fix that takes over 5 s opens the picker, and is then ignored', async () => {
+    phone.location.fixDelay = 8 * SECOND;
+    await launch(checkInOf({region: 'Sitra'}));
+    await press('Check in');
+    await pass(5 * SECOND);
+    expect(
+      screen.getByText('Your phone could not find its location.'),
+    ).toBeOnTheScreen();
+    await press('Best guess');
+    await pass(5 * SECOND);
+    expect(screen.getByText('Sitra, Bahrain')).toBeOnTheScreen();
+  });
+
+  test('a late fix does not replace the city that I picked', async () => {
+    phone.location.fixDelay = 3 * SECOND;
+    await launch();
+    await press('Check in');
+    await press(/Change/);
+    await press('Riffa');
+    await pass(3 * SECOND);
+    await press("I'm safe");
+    expect(sent()[0].region).toBe('Riffa');
+  });
+
+  test('a fix in another country is offered, never assumed', async () => {
+    phone.location.fix = TEHRAN;
+    await launch(checkInOf({region: 'Sitra'}));
+    await press('Check in');
+    expect(screen.getByText(/places you in another country/)).toBeOnTheScreen();
+    expect(screen.getByText('Tehran, Iran')).toBeOnTheScreen();
+    await press('Your last check-in');
+    await press("I'm safe");
+    expect(sent()[0]).toMatchObject({region: 'Sitra', countryCode: 'BH'});
+  });
+
+  test('a phone that claims to be offline gets the picker, and still tries', async () => {
+    await launch();
+    act(() => setNetwork({isConnected: false, isInternetReachable: false}));
+    await press('Check in');
+    await fireEvent.changeText(
+      screen.getByLabelText('City or country'),
+      'الجفير',
+    );
+    await press('Manama');
+    await press("I'm safe");
+    expect(screen.getByText('Friends can see this')).toBeOnTheScreen();
+  });
+});
+
+describe('reminders', () => {
+  const dueAtEleven = [
+    {minute: 30, body: 'Your check-in is due at 11:00.', sounds: true},
+    {
+      minute: 60,
+      body: 'Your check-in was due at 11:00. Tell your friends that you are safe.',
+      sounds: true,
+    },
+  ];
+
+  test('after the system wipes them, two openings leave one of each', async () => {
+    await launch(checkInOf());
+    expect(reminders()).toEqual(dueAtEleven);
+    phone.notifications.scheduled.clear();
+    await renderApp();
+    await reopen();
+    expect(reminders()).toEqual(dueAtEleven);
+  });
+
+  test('they follow the lead time, which is halved when too long', async () => {
+    await launch(checkInOf());
+    await press('More', 'tab');
+    await press('15 min', 'radio');
+    expect(reminders().map(({minute}) => minute)).toEqual([45, 60]);
+    await press('60 min', 'radio');
+    expect(reminders().map(({minute}) => minute)).toEqual([30, 60]);
+  });
+
+  test('the old deadline keeps its reminders until the renewal is sent', async () => {
+    await launch(checkInOf());
+    const {replies} = server;
+    server.replies = {};
+    await press('Check in');
+    await press("I'm safe");
+    expect(reminders().map(({minute}) => Math.round(minute))).toEqual([
+      30, 60, 150, 180,
+    ]);
+    server.replies = replies;
+    await reopen();
+    expect(reminders().map(({minute}) => Math.round(minute))).toEqual([
+      150, 180,
+    ]);
+  });
+
+  test('tapping one opens the check-in sheet', async () => {
+    await launch(checkInOf());
+    jest.setSystemTime(TEN_O_CLOCK + 30 * MINUTE);
+    await deliverDueNotifications();
+    act(() => tapNotification([...phone.notifications.shown.keys()][0]));
+    await pass();
+    expect(screen.getByRole('button', {name: "I'm safe"})).toBeOnTheScreen();
+  });
+
+  test('Home warns of missing exact alarms where there are such', async () => {
+    await launch(checkInOf());
+    const warning = screen.queryByText(
+      'Reminders may come up to an hour late.',
+    );
+    expect(warning !== null).toBe(isAndroid);
+    if (warning) await press('Allow');
+    expect(phone.openedSettings).toHaveLength(isAndroid ? 1 : 0);
+  });
+});
+
+describe('sleep', () => {
+  test('it starts at 8 h, steps by 30 min within 4 to 12 h, and is remembered', async () => {
+    await launch();
+    await press('Sleep');
+    expect(screen.getByText('18:00')).toBeOnTheScreen();
+    await press('12 h', 'radio');
+    expect(
+      screen.getByRole('button', {name: '30 minutes later'}),
+    ).toBeDisabled();
+    await press('4 h', 'radio');
+    expect(
+      screen.getByRole('button', {name: '30 minutes earlier'}),
+    ).toBeDisabled();
+    await press('30 minutes later');
+    await press('Start sleep');
+    expect(screen.getByText('4:30:00')).toBeOnTheScreen();
+    expect(reminders().map(({sounds}) => sounds)).toEqual([false, true]);
+
+    await renderApp();
+    expect(screen.getByText('Sleeping')).toBeOnTheScreen();
+    await press('Sleep');
+    expect(screen.getByText('today · 4 h 30 min')).toBeOnTheScreen();
+  });
+
+  test('past the wake time I am overdue, until I say that I am awake', async () => {
+    await launch(
+      checkInOf({mode: 'sleep', minutes: 480, at: TEN_O_CLOCK - 11 * HOUR}),
+    );
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
+    expect(screen.getByText('was sleeping until 07:00')).toBeOnTheScreen();
+    await press("I'm awake");
+    await press("I'm safe");
+    expect(sent()).toMatchObject([{mode: 'active'}]);
+    expect(screen.getByText('Safe')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,135 @@
+import {AxeBuilder} from '@axe-core/playwright';
+
+import {sampleFamily} from './support/family.ts';
+import {expect, test} from './support/fixtures.ts';
+import {strings} from './support/strings.ts';
+
+/** Opens each in-depth screen and sheet in turn. */
+const tour = async (world, language, options, inspect) => {
+  const text = strings[language];
+  const {me, friends} = await sampleFamily(world, language);
+  const settings = {locale: language, reducedMotion: 'reduce', ...options};
+  const phone = await world.open(me, settings);
+  const {page} = phone;
+  const visit = async (control, landmark) => {
+    await control.click();
+    await expect(landmark).toBeVisible();
+    await inspect(phone);
+  };
+  const startingWith = name => phone.button(new RegExp(`^${name}`));
+
+  await expect(phone.text(text.card.sent)).toBeVisible();
+  await inspect(phone);
+  await visit(
+    phone.button(text.card.checkIn),
+    phone.button(text.sheet.active.confirm),
+  );
+  await visit(
+    phone.button(new RegExp(text.action.change)),
+    page.getByLabel(text.region.search),
+  );
+  await page.keyboard.press('Escape');
+  await visit(
+    phone.button(text.card.sleep),
+    phone.button(text.sheet.sleep.confirm),
+  );
+  await visit(
+    phone.button(text.sheet.sleep.confirm),
+    phone.button(text.card.awake),
+  );
+  await phone.button(text.emergency.button).press('Enter');
+  await visit(
+    page.getByLabel(text.emergency.note),
+    phone.button(text.emergency.send),
+  );
+  await page.keyboard.press('Escape');
+
+  const overdue = startingWith(friends[1].profile.displayName);
+  await visit(page.getByRole('tab', {name: text.tabs.Friends}), overdue);
+  await visit(overdue, phone.button(text.friend.ask));
+  await visit(phone.button(text.friend.remove), page.getByRole('alertdialog'));
+  await page.keyboard.press('Escape');
+  await phone.button(text.action.back).click();
+  await visit(phone.button(text.friends.add), page.getByTestId('my-code'));
+  await phone.button(text.action.back).click();
+  await visit(
+    page.getByRole('tab', {name: text.tabs.More}),
+    phone.button(text.reach.title),
+  );
+  await visit(phone.button(text.reach.title), phone.button(text.reach.test));
+  await phone.button(text.action.back).click();
+
+  await friends[2].post('/alerts', {
+    id: crypto.randomUUID(),
+    note: 'Sample note',
+  });
+  await expect(phone.button(text.alert.markSeen)).toBeEnabled();
+  await inspect(phone);
+  await phone.button(text.alert.markSeen).click();
+  await phone.context.setOffline(true);
+  await visit(
+    page.getByRole('tab', {name: text.tabs.Friends}),
+    phone.text(new RegExp(text.connection.offline)),
+  );
+
+  const signedOut = await world.open(null, settings);
+  await expect(signedOut.button(text.signIn.trial.newPerson)).toBeVisible();
+  await inspect(signedOut);
+};
+
+const findClipping = () => {
+  const inFront = selector =>
+    [...document.querySelectorAll(selector)].filter(
+      element =>
+        !element.closest('[inert], [aria-hidden=true]') &&
+        element.checkVisibility(),
+    );
+  const clipped = inFront('div[dir]:not([role=main])').filter(text => {
+    const {left, right} = text.getBoundingClientRect();
+    return (
+      left < -1 ||
+      right > innerWidth + 1 ||
+      text.scrollWidth > text.clientWidth + 1
+    );
+  });
+  const small = inFront(
+    'button, input, [role=radio], [role=tab], [role=switch]',
+  ).filter(control => {
+    const {width, height} = control.getBoundingClientRect();
+    return Math.min(width, height) < 47.5;
+  });
+  return [...clipped, ...small].map(
+    element => element.textContent || element.ariaLabel,
+  );
+};
+
+for (const language of ['en', 'ar']) {
+  for (const colorScheme of ['light', 'dark']) {
+    test(`axe finds no violation: ${language}, ${colorScheme}`, async ({
+      world,
+    }) => {
+      test.slow();
+      await tour(world, language, {colorScheme}, async ({page}) => {
+        const {violations} = await new AxeBuilder({page}).analyze();
+        expect
+          .soft(
+            violations.map(
+              ({id, nodes}) =>
+                `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`,
+            ),
+            await page.locator('h1:not([inert] *)').first().innerText(),
+          )
+          .toEqual([]);
+      });
+    });
+  }
+
+  test(`200% text on a 320-point screen clips nothing, and targets are 48 points: ${language}`, async ({
+    world,
+  }) => {
+    const options = {textScale: 2, viewport: {width: 320, height: 640}};
+    await tour(world, language, options, async ({page}) => {
+      expect.soft(await page.evaluate(findClipping)).toEqual([]);
+    });
+  });
+}

@@ -1,0 +1,93 @@
+import {linkedPair} from './support/family.ts';
+import {expect, test} from './support/fixtures.ts';
+import {
+  checkIn,
+  dial,
+  expectNotification,
+  raiseAlert,
+} from './support/steps.ts';
+
+const RINGS = 'Emergency alert from Sample A';
+
+test('acceptance 6: an alert rings in the background, and a second is blocked', async ({
+  world,
+}) => {
+  const [a, b] = await linkedPair(world);
+  const [mine, theirs] = [await world.open(a), await world.open(b)];
+  await checkIn(mine);
+  await expect(mine.text('Friends can see this')).toBeVisible();
+  await theirs.setHidden(true);
+
+  await raiseAlert(mine, '<i>Stairs</i>');
+  await expectNotification(theirs, RINGS);
+  await theirs.setHidden(false);
+  await theirs.tapNotification(RINGS);
+  const alert = theirs.page.getByRole('alertdialog', {name: RINGS});
+  await expect(alert).toContainText('Muharraq, Bahrain');
+  await expect(alert).toContainText('<i>Stairs</i>');
+  await expect(theirs.button('Call')).toBeHidden();
+  await expect(mine.text(/seen by 0 of 1/)).toBeVisible();
+  await theirs.button('Mark seen').click();
+  await expect(mine.text(/seen by 1 of 1/)).toBeVisible();
+
+  await raiseAlert(mine);
+  await expect(mine.text(/Only one alert.*another in [45] min/)).toBeVisible();
+  await expect(mine.button('Call 999')).toBeVisible();
+  await expect(alert).toBeHidden();
+  expect(await theirs.notifications()).toHaveLength(1);
+  await expect(dial(mine)).toContainText('Alert');
+
+  await mine.button('Check in').click();
+  await expect(mine.text('This ends your emergency alert')).toBeVisible();
+  await mine.button("I'm safe").click();
+  await expectNotification(theirs, 'All clear: Sample A');
+  await expect(dial(mine)).toContainText('Safe');
+});
+
+test('acceptance 7: an alert raised offline shows a banner, and goes on reconnecting', async ({
+  world,
+}) => {
+  const [a, b] = await linkedPair(world);
+  const [mine, theirs] = [await world.open(a), await world.open(b)];
+  await expect(mine.text('No check-in yet')).toBeVisible();
+  await mine.context.setOffline(true);
+  await raiseAlert(mine);
+  await expect(mine.text('Alert will send when online')).toBeVisible();
+  expect((await b.get('/alerts')).body.alerts).toEqual([]);
+
+  await mine.context.setOffline(false);
+  await expect(theirs.page.getByRole('alertdialog')).toContainText(
+    'Region not shared',
+  );
+  await expect(mine.text('Alert will send when online')).toBeHidden();
+});
+
+test('a short press raises nothing, and the keyboard needs no holding', async ({
+  world,
+}) => {
+  const mine = await world.open(await world.server.signIn());
+  await mine.button('Emergency').click();
+  await mine.context.clock.runFor(2000);
+  await expect(mine.button('Send alert')).toBeHidden();
+  await mine.button('Emergency').press('Enter');
+  await expect(mine.button('Send alert')).toBeVisible();
+});
+
+test('a number typed in Arabic digits is shared, and gives the alert its Call button', async ({
+  world,
+}) => {
+  const [a, b] = await linkedPair(world);
+  const [mine, theirs] = [await world.open(a), await world.open(b)];
+  await mine.goTo('More');
+  await mine.button(/^Share my number/).click();
+  const field = mine.page.getByLabel('Phone number');
+  await field.fill('07700 900123');
+  await mine.button('Save').click();
+  await expect(mine.text(/start with \+ and the country code/)).toBeVisible();
+  await field.fill('٠٠٤٤ ٧٧٠٠-٩٠٠١٢٣');
+  await mine.button('Save').click();
+  await expect(mine.text('+447700900123')).toBeVisible();
+
+  await a.post('/alerts', {id: crypto.randomUUID()});
+  await expect(theirs.button('Call')).toBeVisible();
+});

@@ -1,0 +1,143 @@
+import {HOUR, MINUTE, SECOND} from '@safety/core';
+import {selectUnseenAlerts} from 'src/redux/alertsSlice';
+import {expect, test} from 'vitest';
+
+import {clock, pair, until} from './phone.ts';
+
+const RINGS = 'Emergency alert from Sample A';
+
+const notesShown = phone =>
+  selectUnseenAlerts(phone.state()).map(({note}) => note);
+
+/** Catches up once more, so that a second ring would have happened by now. */
+const expectEachOnce = async (watcher, notes) => {
+  await until(() => expect(notesShown(watcher)).toEqual(notes));
+  await watcher.account().retryNow();
+  expect(notesShown(watcher)).toEqual(notes);
+  expect(watcher.titlesRung()).toEqual(notes.map(() => RINGS));
+};
+
+test('a lost reply is retried, and is not a second alert', async () => {
+  const {sender, watcher} = await pair();
+  sender.network.treat(/^EVENT.*friend:status/s, 'lost');
+  sender.network.treat(/POST \/alerts/, 'replyLost');
+  sender.raiseAlert('one');
+  await sender.untilCardIs('waiting');
+  await sender.untilCardIs('sent');
+  expect(sender.state().outbox.alertRefusal).toBeNull();
+  await expectEachOnce(watcher, ['one']);
+});
+
+test('two alerts reach someone who was offline, though the first catch-up fails', async () => {
+  const {a, watcher} = await pair();
+  watcher.network.goDown();
+  for (const note of ['one', 'two']) {
+    await a.post('/alerts', {id: crypto.randomUUID(), note});
+    clock.advance(5 * MINUTE);
+  }
+  watcher.network.heal();
+  watcher.network.treat(/GET \/alerts/, 'lost');
+  watcher.network.treat(/^SOCKET/, 'lost', Infinity);
+  watcher.foreground();
+  await expectEachOnce(watcher, ['one', 'two']);
+});
+
+test('an event lost on a healthy socket comes again', async () => {
+  const {sender, watcher} = await pair();
+  watcher.network.treat(/^EVENT.*alert:new/s, 'lost');
+  watcher.network.treat(/^GET/, 'lost', Infinity);
+  sender.raiseAlert('one');
+  await until(() => {
+    clock.advance(SECOND / 10);
+    expect(watcher.rung).toHaveLength(1);
+  });
+  await expectEachOnce(watcher, ['one']);
+});
+
+test('a check-in tapped before the alert does not hide it by arriving later', async () => {
+  const {a, sender, watcher} = await pair();
+  sender.network.treat(/POST \/check-ins/, 'held');
+  sender.checkIn();
+  await until(() => expect(sender.network.heldCount()).toBe(1));
+  sender.raiseAlert('one');
+  await expectEachOnce(watcher, ['one']);
+  sender.network.release();
+  await until(() => expect(watcher.friend(a).checkIn).not.toBeNull());
+  expect(watcher.statusOf(watcher.friend(a))).toBe('alert');
+});
+
+test('a check-in that the server refuses does not hold up an alert', async () => {
+  const {sender, watcher} = await pair();
+  sender.network.goDown();
+  sender.checkIn();
+  sender.raiseAlert('one');
+  await sender.untilCardIs('waiting');
+  sender.network.heal();
+  sender.network.treat(/POST \/check-ins/, 'refused', Infinity);
+  sender.foreground();
+  await expectEachOnce(watcher, ['one']);
+  await until(() =>
+    expect(sender.state().outbox.checkInRefusal).toBe('invalid_request'),
+  );
+});
+
+test('an alert queued when the app is killed goes later, whatever the clock did', async () => {
+  const {sender, watcher} = await pair();
+  sender.network.goDown();
+  sender.raiseAlert('one');
+  await sender.untilCardIs('waiting');
+  await sender.kill();
+  sender.clockErrorMs = 9 * HOUR;
+  sender.network.heal();
+  await sender.launch();
+  await expectEachOnce(watcher, ['one']);
+
+  await watcher.restart();
+  await expectEachOnce(watcher, ['one']);
+});
+
+test('an alert queued offline waits out the five-minute limit', async () => {
+  const {sender, watcher} = await pair();
+  sender.network.goDown();
+  sender.raiseAlert('one');
+  sender.raiseAlert('two');
+  await sender.untilCardIs('waiting');
+  await sender.reconnect();
+  await until(() =>
+    expect(sender.state().outbox.alerts).toMatchObject([
+      {request: {note: 'two'}, heldUntil: clock() + 5 * MINUTE},
+    ]),
+  );
+  clock.advance(5 * MINUTE);
+  sender.foreground();
+  await expectEachOnce(watcher, ['one', 'two']);
+});
+
+test('a check-in that names an alert ends it, even when replaced and arriving first', async () => {
+  const {a, sender, watcher} = await pair();
+  sender.network.goDown();
+  sender.raiseAlert('one');
+  sender.checkIn({resolvesAlertId: sender.card().alert.id});
+  sender.checkIn({durationMinutes: 180});
+  await sender.untilCardIs('waiting');
+  sender.network.heal();
+  sender.network.treat(/POST \/alerts/, 'lost', Infinity);
+  sender.foreground();
+  await until(() => expect(sender.state().outbox.checkIn).toBeNull());
+  expect(sender.statusOf(sender.card())).toBe('safe');
+
+  await sender.reconnect();
+  await until(() => expect(notesShown(watcher)).toEqual(['one']));
+  expect(watcher.statusOf(watcher.friend(a))).toBe('safe');
+  expect(watcher.titlesRung()).toEqual([
+    'Sample A raised an alert, and has since ended it',
+  ]);
+});
+
+test('removing a friend takes their alerts off the phone', async () => {
+  const {a, b, sender, watcher} = await pair();
+  sender.raiseAlert('one');
+  await expectEachOnce(watcher, ['one']);
+  await a.delete(`/friends/${b.id}`);
+  await until(() => expect(watcher.state().alerts.byId).toEqual({}));
+});
