@@ -3,6 +3,7 @@ import {LRUCache} from 'lru-cache';
 import {hash, randomBytes} from 'node:crypto';
 import {EventEmitter} from 'node:events';
 
+import {batched} from '../batch.ts';
 import type {Database, Statement, Store} from '../db/database.ts';
 
 export type Account = {
@@ -27,12 +28,12 @@ export type Sessions = {
 
 const CHANNEL = 'session_changed';
 
-const FIND_SESSION: Statement = {
-  name: 'find-session',
+const FIND_SESSIONS: Statement = {
+  name: 'find-sessions',
   text: `
     select user_id as "userId", role, token_hash as "tokenHash"
     from sessions join profiles on id = user_id
-    where token_hash = $1`,
+    where token_hash = any($1::text[])`,
 };
 
 const ANNOUNCE_SESSIONS: Statement = {
@@ -64,11 +65,17 @@ export const createSessions = async (database: Database): Promise<Sessions> => {
   let listening = false;
   let changeCount = 0;
 
+  const lookUp = batched(async (tokenHashes: string[]) => {
+    const found = await database.run<Account>(FIND_SESSIONS, [tokenHashes]);
+    const byHash = new Map(found.map(account => [account.tokenHash, account]));
+    return tokenHashes.map(tokenHash => byHash.get(tokenHash));
+  });
+
   const find: Sessions['find'] = async tokenHash => {
     const cached = cache.get(tokenHash);
     if (cached) return cached;
     const changesBefore = changeCount;
-    const [account] = await database.run<Account>(FIND_SESSION, [tokenHash]);
+    const account = await lookUp(tokenHash);
     if (!account) return null;
     // The answer may predate a sign-out that was heard meanwhile.
     if (changeCount !== changesBefore) return find(tokenHash);

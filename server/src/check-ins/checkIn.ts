@@ -8,53 +8,19 @@ import {
 import {and, eq} from 'drizzle-orm';
 
 import {resolveNamedAlert} from '../alerts/resolve.ts';
+import {batched} from '../batch.ts';
 import type {Context} from '../context.ts';
-import type {Statement, Store} from '../db/database.ts';
-import {overdueNoticeTime} from '../notices/plan.ts';
 import {settleNotices} from '../notices/settle.ts';
 import {commitThenEmit} from '../realtime/commitThenEmit.ts';
 import {
-  PERSON_COLUMNS,
-  type PersonRow,
   lockCaller,
-  nextVersionSql,
   publishStatus,
   readFriendIds,
   toPersonStatus,
 } from '../status/person.ts';
 import {resolveTappedAt} from '../status/tappedAt.ts';
+import {type Tap, storeCheckIns} from './store.ts';
 import {checkInIds} from './tables.ts';
-
-// Returns no row for a repeat, nor for a tap older than the current check-in's.
-// Unless $7, it leaves alone anyone whose friends are owed an all-clear.
-//
-// If a friendship changed while this waited for the lock, the statement's
-// snapshot of the friends is old, and "friendIds" is null.
-const STORE_CHECK_IN: Statement = {
-  name: 'store-check-in',
-  text: `
-    with locked as (
-      select id from profiles
-      where id = $1 and ($7 or not reported_overdue)
-      for no key update
-    ), unseen as (
-      insert into check_in_ids (user_id, id, received_at)
-      select id, $2, to_timestamp($3::bigint / 1000.0) from locked
-      on conflict do nothing
-      returning user_id
-    )
-    update profiles person
-    set check_in = $4, notice_due_at = $6, version = ${nextVersionSql('$3')}
-    from unseen
-    where person.id = unseen.user_id
-      and (check_in is null or (check_in ->> 'startedAt')::timestamptz <= $5)
-    returning ${PERSON_COLUMNS},
-      case when friends_version = (select friends_version from profiles where id = $1)
-        then array_to_string(array(select friend_id from friendships where user_id = $1), ' ')
-      end as "friendIds"`,
-};
-
-type Stored = PersonRow & {friendIds: string | null};
 
 const toCheckIn = (request: CheckInRequest, now: number): CheckIn => {
   const startedAt = resolveTappedAt(request.tappedAt, now);
@@ -69,26 +35,7 @@ const toCheckIn = (request: CheckInRequest, now: number): CheckIn => {
   };
 };
 
-const storeCheckIn = async (
-  {run}: Store,
-  userId: string,
-  checkIn: CheckIn,
-  now: number,
-  {evenIfReported = false} = {},
-): Promise<Stored | undefined> => {
-  const [stored] = await run<Stored>(STORE_CHECK_IN, [
-    userId,
-    checkIn.id,
-    now,
-    JSON.stringify(checkIn),
-    checkIn.startedAt,
-    overdueNoticeTime(checkIn),
-    evenIfReported,
-  ]);
-  return stored;
-};
-
-/** For repeats, and for check-ins that end an alert or an overdue spell. */
+/** For all that a shared commit leaves out, and for check-ins that end an alert. */
 const checkInWithNotices = (
   context: Context,
   userId: string,
@@ -104,7 +51,7 @@ const checkInWithNotices = (
     );
     if (isRepeat) return toPersonStatus(before, now);
 
-    const stored = await storeCheckIn(change, userId, checkIn, now, {
+    const [stored] = await storeCheckIns(change, [{userId, checkIn}], now, {
       evenIfReported: true,
     });
     // Naming an alert resolves it even when a later tap has already won.
@@ -119,32 +66,26 @@ const checkInWithNotices = (
     return status;
   });
 
-/** The usual check-in is one statement and one emit. */
-export const recordCheckIn = async (
+/** The usual check-in is one emit, after a statement shared with others. */
+export const createCheckInRecorder = (
   context: Context,
-  userId: string,
-  request: CheckInRequest,
-): Promise<PersonStatus> => {
-  const now = context.clock();
-  const checkIn = toCheckIn(request, now);
-  const stored =
-    !request.resolvesAlertId &&
-    (await storeCheckIn(context, userId, checkIn, now));
-  if (!stored) {
-    return checkInWithNotices(
-      context,
-      userId,
-      checkIn,
-      request.resolvesAlertId,
-    );
-  }
+): ((userId: string, request: CheckInRequest) => Promise<PersonStatus>) => {
+  const {clock, realtime} = context;
+  const store = batched((taps: Tap[]) => storeCheckIns(context, taps, clock()));
 
-  const friendIds =
-    stored.friendIds?.split(' ').filter(Boolean) ??
-    (await readFriendIds(context, userId));
-  const status = toPersonStatus(stored, now);
-  context.realtime
-    .toUsers([userId, ...friendIds])
-    .emit('friend:status', status);
-  return status;
+  return async (userId, request) => {
+    const {resolvesAlertId} = request;
+    const checkIn = toCheckIn(request, clock());
+    const stored = !resolvesAlertId && (await store({userId, checkIn}));
+    if (!stored) {
+      return checkInWithNotices(context, userId, checkIn, resolvesAlertId);
+    }
+
+    const friendIds =
+      stored.friendIds?.split(' ').filter(Boolean) ??
+      (await readFriendIds(context, userId));
+    const status = toPersonStatus(stored, clock());
+    realtime.toUsers([userId, ...friendIds]).emit('friend:status', status);
+    return status;
+  };
 };

@@ -3,15 +3,16 @@ import {checkInRequestSchema, personStatusSchema} from '@safety/core';
 import type {Context} from '../context.ts';
 import type {Scopes} from '../http/scopes.ts';
 import {readOwnStatus} from '../status/person.ts';
-import {recordCheckIn} from './checkIn.ts';
+import {createCheckInRecorder} from './checkIn.ts';
 
 export const addCheckInRoutes = ({member}: Scopes, context: Context): void => {
+  const recordCheckIn = createCheckInRecorder(context);
   const response = {200: personStatusSchema};
 
   member.post(
     '/check-ins',
     {schema: {body: checkInRequestSchema, response}},
-    ({account, body}) => recordCheckIn(context, account.userId, body),
+    ({account, body}) => recordCheckIn(account.userId, body),
   );
 
   member.get('/status', {schema: {response}}, ({account}) =>

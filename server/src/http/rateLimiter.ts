@@ -1,6 +1,7 @@
 import {MINUTE} from '@safety/core';
 import {LRUCache} from 'lru-cache';
 
+import {batched} from '../batch.ts';
 import type {Clock} from '../context.ts';
 import type {Redis} from '../realtime/redis.ts';
 
@@ -9,10 +10,16 @@ export type RateLimiter = (key: string, perMinute: number) => number;
 
 type Window = {count: number; endsAt: number};
 
+const SHARE_PAUSE_MS = 10;
+
 const COUNT_IN_REDIS = `
-  local count = redis.call('incr', KEYS[1])
-  if count == 1 then redis.call('pexpire', KEYS[1], ${MINUTE}) end
-  return {count, redis.call('pttl', KEYS[1])}`;
+  local totals = {}
+  for index, key in ipairs(KEYS) do
+    local count = redis.call('incr', key)
+    if count == 1 then redis.call('pexpire', key, ${MINUTE}) end
+    totals[index] = {count, redis.call('pttl', key)}
+  end
+  return totals`;
 
 /**
  * Decides from memory, so no request waits for Redis or fails with it. The
@@ -21,10 +28,14 @@ const COUNT_IN_REDIS = `
 export const createRateLimiter = (clock: Clock, redis?: Redis): RateLimiter => {
   const windows = new LRUCache<string, Window>({max: 100_000});
 
-  const share = async (client: Redis, key: string, window: Window) => {
-    const [count, remainingMs] = (await client.eval(COUNT_IN_REDIS, {
-      keys: [`requests:${key}`],
-    })) as [number, number];
+  const countInRedis = batched(
+    async (keys: string[]) =>
+      (await redis?.eval(COUNT_IN_REDIS, {keys})) as [number, number][],
+    {pauseMs: SHARE_PAUSE_MS},
+  );
+
+  const share = async (key: string, window: Window) => {
+    const [count, remainingMs] = await countInRedis(`requests:${key}`);
     if (count <= window.count) return;
     window.count = count;
     window.endsAt = clock() + remainingMs;
@@ -40,7 +51,7 @@ export const createRateLimiter = (clock: Clock, redis?: Redis): RateLimiter => {
     }
     if (window.count >= perMinute) return window.endsAt - now;
     window.count += 1;
-    if (redis?.isReady) share(redis, key, window).catch(() => {});
+    if (redis?.isReady) share(key, window).catch(() => {});
     return 0;
   };
 };

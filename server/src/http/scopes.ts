@@ -12,6 +12,7 @@ import {z} from 'zod';
 
 import {type Account, type Sessions, hashToken} from '../auth/sessions.ts';
 import type {RateLimiter} from './rateLimiter.ts';
+import {createReadQueue} from './reads.ts';
 import {Refusal, unauthorized} from './refusal.ts';
 
 declare module 'fastify' {
@@ -97,9 +98,11 @@ export const createScopes = async (
 
   app.decorateRequest('account');
   const signedIn = [{session: []}];
-  return {
+  const scopes = {
     anyone: (await guardedScope(app, admitAnyone, [])).routes,
     member: (await guardedScope(app, admitMember, signedIn)).routes,
     admin: (await guardedScope(app, admitAdmin, signedIn)).routes,
   };
+  scopes.member.addHook('onRoute', createReadQueue());
+  return scopes;
 };

@@ -1,6 +1,7 @@
 import {idSchema} from '@safety/core';
 
 import {ACKNOWLEDGE_ALERTS} from '../alerts/receipts.ts';
+import {batched} from '../batch.ts';
 import type {Context} from '../context.ts';
 import type {Statement} from '../db/database.ts';
 import {ACKNOWLEDGE_NOTICES} from '../notices/list.ts';
@@ -8,33 +9,27 @@ import type {MemberSocket} from './realtime.ts';
 
 const MAX_WAITING = 50_000;
 
-/**
- * Acknowledgements that come in during one write share the next. One that is
- * dropped or fails does no harm: its event is emitted, and answered, again.
- */
-const batchWrites = ({run, clock, log}: Context, statement: Statement) => {
-  const waiting: {userId: string; id: string}[] = [];
-  let writing = false;
+type Acknowledgement = {userId: string; id: string};
 
-  const writeAll = async () => {
-    writing = true;
-    while (waiting.length > 0) {
-      const batch = waiting.splice(0);
-      await run(statement, [
-        batch.map(({userId}) => userId),
-        batch.map(({id}) => id),
-        new Date(clock()),
-      ]).catch((err: unknown) => log.warn({err}, `${statement.name} failed`));
-    }
-    writing = false;
-  };
+/** One that is dropped or fails does no harm: its event is emitted again. */
+const batchWrites = ({run, clock, log}: Context, statement: Statement) => {
+  let waiting = 0;
+  const write = batched(async (batch: Acknowledgement[]) => {
+    waiting -= batch.length;
+    await run(statement, [
+      batch.map(({userId}) => userId),
+      batch.map(({id}) => id),
+      new Date(clock()),
+    ]).catch((err: unknown) => log.warn({err}, `${statement.name} failed`));
+    return batch;
+  });
 
   // Shared by all sockets, each of which calls it as `this`.
   return function (this: MemberSocket, sent: unknown) {
     const {data: id} = idSchema.safeParse(sent);
-    if (!id || waiting.length >= MAX_WAITING) return;
-    waiting.push({userId: this.data.account.userId, id});
-    if (!writing) void writeAll();
+    if (!id || waiting >= MAX_WAITING) return;
+    waiting += 1;
+    void write({userId: this.data.account.userId, id});
   };
 };
 

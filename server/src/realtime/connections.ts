@@ -3,22 +3,20 @@ import {LIMITS, SECOND} from '@safety/core';
 import {hashToken} from '../auth/sessions.ts';
 import type {Context} from '../context.ts';
 import {type Stop, repeat} from '../repeat.ts';
-import {
-  ADMINS_ROOM,
-  type MemberSocket,
-  dropConnection,
-  socketsOf,
-} from './realtime.ts';
+import {ADMINS_ROOM, type MemberSocket, socketsOf} from './realtime.ts';
 import type {Redis} from './redis.ts';
+import {
+  type Connection,
+  connectionsOf,
+  cutOff,
+  unsentBytes,
+} from './transport.ts';
 
 const SWEEP_MS = SECOND;
 // Time for the adapter's own connections to come back too.
 const REDIS_SETTLE_MS = SECOND;
-const MAX_UNSENT_PACKETS = 500;
-const MAX_EVENTS_A_SWEEP = 500;
-
-const unsentPackets = ({conn}: MemberSocket): number =>
-  (conn as unknown as {writeBuffer: unknown[]}).writeBuffer.length;
+const MAX_UNSENT_BYTES = 512 * 1024;
+const MAX_PACKETS_A_SWEEP = 500;
 
 const joinRoleRoom = (socket: MemberSocket): void => {
   if (socket.data.account.role === 'admin') void socket.join(ADMINS_ROOM);
@@ -40,7 +38,7 @@ const recheckSession = async (
     socket.data.account = account;
     if (socket.connected) joinRoleRoom(socket);
   } catch {
-    dropConnection(socket);
+    cutOff(socket.conn);
   }
 };
 
@@ -53,8 +51,17 @@ export const acceptConnections = (
   const {sessions, log} = context;
   const {io} = context.realtime;
 
-  // Socket.IO's docs advise this: the upgrade request is dead weight from now on.
-  io.engine.on('connection', connection => (connection.request = null));
+  const packetCounts = new Map<Connection, number>();
+  function countPacket(this: Connection) {
+    const count = (packetCounts.get(this) ?? 0) + 1;
+    packetCounts.set(this, count);
+    if (count > MAX_PACKETS_A_SWEEP) cutOff(this);
+  }
+  io.engine.on('connection', connection => {
+    // Socket.IO's docs advise this: the upgrade request is dead weight from now on.
+    connection.request = null;
+    connection.on('packet', countPacket);
+  });
 
   io.use((socket, next) => {
     const {token} = socket.handshake.auth as {token?: unknown};
@@ -62,7 +69,7 @@ export const acceptConnections = (
     sessions.find(hashToken(token)).then(
       account => {
         if (!account) return next(new Error('unauthorized'));
-        socket.data = {account, eventCount: 0};
+        socket.data = {account};
         next();
       },
       () => next(new Error('unavailable')),
@@ -78,10 +85,6 @@ export const acceptConnections = (
       .slice(0, -LIMITS.socketsPerAccount)
       .forEach(oldest => oldest.disconnect(true));
 
-    socket.use((_event, next) => {
-      if (++socket.data.eventCount <= MAX_EVENTS_A_SWEEP) next();
-      else dropConnection(socket);
-    });
     socket.on('connection:probe', answerProbe);
     onConnection(socket);
   });
@@ -95,14 +98,14 @@ export const acceptConnections = (
 
   // An outage loses events: a commit may go unanswered and so unemitted, a
   // sign-out unheard, a stream entry unread. Reconnecting puts all that right.
-  const dropAll = () => io.sockets.sockets.forEach(dropConnection);
+  const dropAll = () => connectionsOf(io).forEach(cutOff);
   sessions.events.on('reconnected', dropAll);
   redis?.on('ready', () => setTimeout(dropAll, REDIS_SETTLE_MS).unref());
 
   return repeat('the socket sweep', SWEEP_MS, log, () => {
-    for (const socket of io.sockets.sockets.values()) {
-      socket.data.eventCount = 0;
-      if (unsentPackets(socket) > MAX_UNSENT_PACKETS) dropConnection(socket);
+    packetCounts.clear();
+    for (const connection of connectionsOf(io)) {
+      if (unsentBytes(connection) > MAX_UNSENT_BYTES) cutOff(connection);
     }
   });
 };

@@ -1,12 +1,12 @@
 import {type ClientEvents, LIMITS, type ServerEvents} from '@safety/core';
 import type {Server as HttpServer, IncomingMessage} from 'node:http';
 import {type DefaultEventsMap, Server, type Socket} from 'socket.io';
-import type {WebSocket} from 'ws';
 
 import type {Account} from '../auth/sessions.ts';
 import {type Redis, createRedisAdapter} from './redis.ts';
+import {combineWrites, connectionsOf, cutOff} from './transport.ts';
 
-type SocketData = {account: Account; eventCount: number};
+type SocketData = {account: Account};
 
 export type Io = Server<
   ClientEvents,
@@ -51,6 +51,7 @@ export const createRealtime = (
     allowRequest: (request, answer) => answer(null, admits(request)),
     ...(redis && {adapter: createRedisAdapter(redis)}),
   });
+  io.engine.on('connection', combineWrites);
   return {
     io,
     // To Socket.IO, an empty list of rooms means everyone.
@@ -67,22 +68,9 @@ export const socketsOf = (io: Io, userId: string): MemberSocket[] =>
     id => io.sockets.sockets.get(id) ?? [],
   );
 
-const cutOff = (connection: MemberSocket['conn']): void => {
-  const {socket} = connection.transport as unknown as {socket: WebSocket};
-  connection.close(true);
-  // A polite close would hold the buffers of a dead peer for another 30 s.
-  socket.terminate();
-};
-
-/** Unlike `disconnect()`, this makes the client reconnect, and so refetch. */
-export const dropConnection = ({conn}: MemberSocket): void => cutOff(conn);
-
 /** Clients see a lost connection, and try again until a server answers. */
 export const closeRealtime = async ({io}: Realtime): Promise<void> => {
-  const {clients} = io.engine as unknown as {
-    clients: Record<string, MemberSocket['conn']>;
-  };
-  Object.values(clients).forEach(cutOff);
+  connectionsOf(io).forEach(cutOff);
   io.engine.close();
   await io.sockets.adapter.close();
 };

@@ -4,9 +4,10 @@ import {
   execFileSync,
   spawn,
 } from 'node:child_process';
+import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {chown, mkdtemp, rm} from 'node:fs/promises';
-import {type AddressInfo, createServer} from 'node:net';
+import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
@@ -26,10 +27,15 @@ export type Service = {
 export const temporaryFolder = (name: string): Promise<string> =>
   mkdtemp(join(tmpdir(), `safety-${name}-`));
 
+/**
+ * Below the ports that the system hands out, one of which a client could take
+ * while its server restarts.
+ */
 export const freePort = async (): Promise<number> => {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address() as AddressInfo;
+  const port = randomInt(12_000, 32_000);
+  const probe = createServer().listen(port, '127.0.0.1');
+  const isFree = await once(probe, 'listening').then(Boolean, () => false);
+  if (!isFree) return freePort();
   await once(probe.close(), 'close');
   return port;
 };

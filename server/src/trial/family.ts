@@ -10,7 +10,7 @@ import {eq} from 'drizzle-orm';
 import {profiles} from '../account/tables.ts';
 import {raiseAlert} from '../alerts/raise.ts';
 import {alerts} from '../alerts/tables.ts';
-import {recordCheckIn} from '../check-ins/checkIn.ts';
+import {createCheckInRecorder} from '../check-ins/checkIn.ts';
 import type {Context} from '../context.ts';
 import {linkFriends} from '../friends/friendships.ts';
 import {Refusal} from '../http/refusal.ts';
@@ -73,7 +73,7 @@ const putInStatus = async (
 
   const sample = CHECK_INS[wanted];
   if (sample) {
-    await recordCheckIn(context, userId, {
+    await createCheckInRecorder(context)(userId, {
       ...sample,
       id: crypto.randomUUID(),
       countryCode: 'BH',
