@@ -96,15 +96,13 @@ test('acceptance 4: a reminder comes 30 min before a 1 h check-in ends', async (
   await world.advance(28 * MINUTE);
   expect(await mine.notifications()).toEqual([]);
   await world.advance(2 * MINUTE);
-  await expect
-    .poll(mine.notifications)
-    .toEqual([
-      {
-        title: 'Time to check in',
-        body: expect.stringMatching(/due at 11:0\d/),
-        silent: false,
-      },
-    ]);
+  await expect.poll(mine.notifications).toEqual([
+    {
+      title: 'Time to check in',
+      body: expect.stringMatching(/due at 11:0\d/),
+      silent: false,
+    },
+  ]);
   await mine.tapNotification('Time to check in');
   await expect(
     mine.page.getByRole('radio', {name: '1 h', exact: true}),

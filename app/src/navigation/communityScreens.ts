@@ -1,6 +1,10 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- keeps the editors and their form library out of start-up */
 import type {Article, Shelter, Thread} from '@safety/core';
 
+import {AdminListScreen} from './screens/admin/AdminListScreen';
+import {AdminScreen} from './screens/admin/AdminScreen';
+import {ArticleEditor} from './screens/admin/ArticleEditor';
+import {ShelterEditor} from './screens/admin/ShelterEditor';
+import {ThreadEditor} from './screens/admin/ThreadEditor';
 import {adminOnly} from './screens/admin/adminOnly';
 import {ArticleScreen} from './screens/news/ArticleScreen';
 import {NewsScreen} from './screens/news/NewsScreen';
@@ -25,17 +29,9 @@ export const communityScreens: Screens<keyof CommunityRoutes> = {
   News: NewsScreen,
   Article: ArticleScreen,
   Thread: ThreadScreen,
-  Admin: adminOnly(() => require('./screens/admin/AdminScreen').AdminScreen),
-  AdminList: adminOnly(
-    () => require('./screens/admin/AdminListScreen').AdminListScreen,
-  ),
-  ArticleEditor: adminOnly(
-    () => require('./screens/admin/ArticleEditor').ArticleEditor,
-  ),
-  ThreadEditor: adminOnly(
-    () => require('./screens/admin/ThreadEditor').ThreadEditor,
-  ),
-  ShelterEditor: adminOnly(
-    () => require('./screens/admin/ShelterEditor').ShelterEditor,
-  ),
+  Admin: adminOnly(() => AdminScreen),
+  AdminList: adminOnly(() => AdminListScreen),
+  ArticleEditor: adminOnly(() => ArticleEditor),
+  ThreadEditor: adminOnly(() => ThreadEditor),
+  ShelterEditor: adminOnly(() => ShelterEditor),
 };

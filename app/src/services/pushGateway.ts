@@ -1,10 +1,13 @@
-import type {Notice, ReceivedAlert} from '@safety/core';
+import type {Article, Notice, ReceivedAlert} from '@safety/core';
+import {createListeners} from 'src/helpers/listeners';
 import type {AppSocket} from 'src/socket/connection';
 
 import type {NotificationTarget, Notifier, Unsubscribe} from './types';
 
 export type PushMessage =
-  {kind: 'alert'; alert: ReceivedAlert} | {kind: 'notice'; notice: Notice};
+  | {kind: 'alert'; alert: ReceivedAlert}
+  | {kind: 'notice'; notice: Notice}
+  | {kind: 'article'; article: Article};
 
 export type PushGateway = {
   register(): Promise<string | null>;
@@ -16,14 +19,15 @@ export type PushGateway = {
 export const createLocalPushGateway = (
   socket: AppSocket,
   notifier: Notifier,
-): PushGateway => ({
-  register: async () => null,
-  onMessage(listener) {
-    const onAlert = (alert: ReceivedAlert) => listener({kind: 'alert', alert});
-    const onNotice = (notice: Notice) => listener({kind: 'notice', notice});
-    socket.on('alert:new', onAlert).on('notice:new', onNotice);
-    return () =>
-      void socket.off('alert:new', onAlert).off('notice:new', onNotice);
-  },
-  onOpen: listener => notifier.onOpen(listener),
-});
+): PushGateway => {
+  const {add, notify} = createListeners<PushMessage>();
+  socket
+    .on('alert:new', alert => notify({kind: 'alert', alert}))
+    .on('notice:new', notice => notify({kind: 'notice', notice}))
+    .on('article:new', article => notify({kind: 'article', article}));
+  return {
+    register: async () => null,
+    onMessage: add,
+    onOpen: listener => notifier.onOpen(listener),
+  };
+};

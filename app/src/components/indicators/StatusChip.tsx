@@ -1,5 +1,5 @@
 import type {Status} from '@safety/core';
-import type {FC} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'src/components/ui/Icon';
@@ -23,7 +23,11 @@ type Props = {
   isUnconfirmed?: boolean;
 };
 
-export const StatusChip: FC<Props> = ({status, label, isUnconfirmed}) => {
+export const StatusChip = memo(function MemoizedStatusChip({
+  status,
+  label,
+  isUnconfirmed,
+}: Props) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {ink, tint} =
@@ -44,7 +48,7 @@ export const StatusChip: FC<Props> = ({status, label, isUnconfirmed}) => {
       </Text>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   chip: {

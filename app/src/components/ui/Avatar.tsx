@@ -1,5 +1,5 @@
 import {stripInvisible} from '@safety/core';
-import type {FC} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'src/contexts/ThemeContext';
 import {type ColorRole, RADIUS} from 'src/theme';
@@ -10,7 +10,12 @@ const TINTS: ColorRole[] = ['accentTint', 'onboarding', 'unknownTint'];
 
 type Props = {id: string; name: string; dot?: ColorRole; size?: number};
 
-export const Avatar: FC<Props> = ({id, name, dot, size = 48}) => {
+export const Avatar = memo(function MemoizedAvatar({
+  id,
+  name,
+  dot,
+  size = 48,
+}: Props) {
   const {colors} = useTheme();
   const tint = TINTS[id.charCodeAt(0) % TINTS.length] ?? 'raised';
   const [initial = ''] = stripInvisible(name).trim();
@@ -34,7 +39,7 @@ export const Avatar: FC<Props> = ({id, name, dot, size = 48}) => {
       )}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   circle: {

@@ -1,5 +1,4 @@
 import type {FC} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useClockValue} from 'src/hooks/system/useClockValue';
 
 import {Text, type Props as TextProps} from './Text';
@@ -7,7 +6,6 @@ import {Text, type Props as TextProps} from './Text';
 type Props = Omit<TextProps, 'children'> & {text(now: number): string};
 
 /** Text that follows the clock, so that a tick redraws nothing around it. */
-export const ClockText: FC<Props> = ({text, ...props}) => {
-  useTranslation();
-  return <Text {...props}>{useClockValue(text)}</Text>;
-};
+export const ClockText: FC<Props> = ({text, ...props}) => (
+  <Text {...props}>{useClockValue(text)}</Text>
+);

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type {ComponentProps, FC} from 'react';
+import {type ComponentProps, memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'src/contexts/ThemeContext';
 import type {ColorRole} from 'src/theme';
@@ -11,7 +11,11 @@ type Props = {name: IconName; size?: number; color?: ColorRole};
 const POINTS_ALONG_TEXT = /^(chevron-(back|forward)|send|log-out)/;
 
 /** Decoration only: a word beside it, or a label, carries the meaning. */
-export const Icon: FC<Props> = ({name, size = 24, color = 'text'}) => {
+export const Icon = memo(function MemoizedIcon({
+  name,
+  size = 24,
+  color = 'text',
+}: Props) {
   const {colors, direction} = useTheme();
   const isMirrored = direction === 'rtl' && POINTS_ALONG_TEXT.test(name);
   return (
@@ -23,6 +27,6 @@ export const Icon: FC<Props> = ({name, size = 24, color = 'text'}) => {
       style={isMirrored && styles.mirrored}
     />
   );
-};
+});
 
 const styles = StyleSheet.create({mirrored: {transform: [{scaleX: -1}]}});

@@ -28,7 +28,7 @@ export const about = {
   credits: {
     places: {
       title: 'الأماكن',
-      body: 'المدن من GeoNames بترخيص CC BY 4.0، بعد تصفيتها وتقريب إحداثياتها. حدود البحرين من Natural Earth، وهي ملك عام. أسماء الدول من Unicode CLDR.',
+      body: 'المدن من GeoNames بترخيص CC BY 4.0، بعد تصفيتها وتقريب إحداثياتها. حدود البحرين من مساهمي OpenStreetMap بترخيص ODbL 1.0. أسماء الدول من Unicode CLDR.',
     },
     icons: {
       title: 'الأيقونات',

@@ -28,7 +28,7 @@ export const about = {
   credits: {
     places: {
       title: 'Places',
-      body: 'Cities are from GeoNames, under CC BY 4.0, filtered and rounded. The outline of Bahrain is from Natural Earth, in the public domain. Country names are from the Unicode CLDR.',
+      body: 'Cities are from GeoNames, under CC BY 4.0, filtered and rounded. The outline of Bahrain is © OpenStreetMap contributors, under ODbL 1.0. Country names are from the Unicode CLDR.',
     },
     icons: {
       title: 'Icons',

@@ -61,10 +61,14 @@ export const syncCommunity = (scope: Scope): void => {
     ringMissedNews(scope, before);
   });
   socket.on('article:update', news.receive);
-  socket.on('article:new', article => {
-    news.receive(article);
-    if (!(article.id in news.read().removedAt)) ringArticle(scope, article);
-  });
+  scope.atEnd(
+    scope.push.onMessage(message => {
+      if (message.kind !== 'article') return;
+      const {article} = message;
+      news.receive(article);
+      if (!(article.id in news.read().removedAt)) ringArticle(scope, article);
+    }),
+  );
   socket.on('article:removed', removal => {
     news.remove(removal);
     takeDownArticle(scope, removal.id);

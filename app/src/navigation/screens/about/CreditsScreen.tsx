@@ -20,7 +20,7 @@ const CREDITS = [
     sources: [
       {name: 'GeoNames', url: 'https://www.geonames.org/'},
       {name: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/'},
-      {name: 'Natural Earth', url: 'https://www.naturalearthdata.com/'},
+      {name: 'OpenStreetMap', url: 'https://www.openstreetmap.org/copyright'},
       {name: 'Unicode CLDR', url: 'https://cldr.unicode.org/'},
     ],
   },

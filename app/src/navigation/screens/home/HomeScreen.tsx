@@ -2,7 +2,6 @@ import type {PersonStatus} from '@safety/core';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {HouseBanner} from 'src/components/tips/HouseBanner';
 import {Avatar} from 'src/components/ui/Avatar';
 import {Screen} from 'src/components/ui/Screen';
 import {useStatus} from 'src/hooks/checkIn/useStatus';
@@ -40,7 +39,6 @@ const Top: FC = () => (
     <EmergencyButton />
     <FriendsSummary />
     <ReminderWarning />
-    <HouseBanner />
   </View>
 );
 

@@ -1,11 +1,5 @@
 import type {Shelter} from '@safety/core';
-import {
-  type ComponentProps,
-  type FC,
-  useCallback,
-  useMemo,
-  useState,
-} from 'react';
+import {type FC, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
@@ -17,21 +11,15 @@ import {Screen} from 'src/components/ui/Screen';
 import {Text} from 'src/components/ui/Text';
 import {hasMapKey} from 'src/config';
 import {useSheets} from 'src/contexts/SheetContext';
-import {deferred} from 'src/helpers/deferred';
 import {useStoredFeed} from 'src/hooks/news/useFeed';
 import {useAppSelector} from 'src/redux/hooks';
 import {sheltersSource} from 'src/sync/community/sources';
 import {GUTTER} from 'src/theme';
 
 import {FeedBanner} from '../news/FeedBanner';
-import type {MapFrame} from './MapFrame';
+import {MapFrame} from './MapFrame';
 import {ShelterList} from './ShelterList';
 import {ShelterSheet} from './ShelterSheet';
-
-const DeferredMap = deferred<ComponentProps<typeof MapFrame>>(
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the map out of start-up
-  () => require('./MapFrame').MapFrame,
-);
 
 export const MapScreen: FC = () => {
   const {t} = useTranslation();
@@ -106,7 +94,7 @@ export const MapScreen: FC = () => {
       {showsMap ? (
         <>
           <View style={styles.inset}>{controls}</View>
-          <DeferredMap
+          <MapFrame
             shelters={shelters}
             onOpen={open}
             onTilesFailed={onTilesFailed}

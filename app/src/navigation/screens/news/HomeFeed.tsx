@@ -5,6 +5,7 @@ import type {FC, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
+import {HouseBanner} from 'src/components/tips/HouseBanner';
 import {ClockText} from 'src/components/ui/ClockText';
 import {useBottomSpace} from 'src/components/ui/Screen';
 import {Text} from 'src/components/ui/Text';
@@ -119,7 +120,14 @@ export const HomeFeed: FC<{header: ReactElement}> = ({header}) => {
           </View>
         </>
       }
-      ListFooterComponent={<MoreButton view={threads} />}
+      ListFooterComponent={
+        <>
+          <MoreButton view={threads} />
+          <View style={styles.foot}>
+            <HouseBanner />
+          </View>
+        </>
+      }
     />
   );
 };
@@ -135,5 +143,6 @@ const styles = StyleSheet.create({
     paddingTop: 20,
     paddingBottom: 8,
   },
+  foot: {paddingHorizontal: GUTTER, paddingTop: GUTTER},
   allNews: {alignSelf: 'center', paddingHorizontal: 24},
 });
