@@ -33,6 +33,7 @@ test('acceptance 5: a code links two people within 60 s, and not after 61 s', as
   await enterCode(mine, ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase());
   await expect(mine.text('Connected with Sample B')).toBeVisible();
   await expectNotification(theirs, 'Sample A used your code');
+  await expect(theirs.text('Sample A is now your friend')).toBeVisible();
   await enterCode(mine, code);
   await expect(mine.text('Already connected')).toBeVisible();
   await enterCode(theirs, code);
@@ -63,9 +64,12 @@ test('a friend’s page asks them to check in, keeps a nickname private, and rem
 
   await mine.button('Ask to check in').click();
   await expectNotification(theirs, 'Sample B asks you to check in');
+  const request = theirs.text('Sample B asks you to check in');
+  await expect(request).toBeVisible();
   await theirs.tapNotification('Sample B asks you to check in');
   await theirs.button("I'm safe").click();
   await expect(dial(mine)).toContainText('Safe');
+  await expect(request).toBeHidden();
   await expect(mine.text('Muharraq, Bahrain')).toBeVisible();
   await mine.button('Ask to check in').click();
   await expect(mine.text(/You can ask again in 15 min/)).toBeVisible();
@@ -135,6 +139,23 @@ test('a row does not move under a finger, and then takes its place', async ({
   await mine.page.mouse.move(200, 20);
   await mine.page.mouse.up();
   await expect.poll(async () => (await row.boundingBox()).y).toBeGreaterThan(y);
+});
+
+test('of 50 friends only those near the screen are drawn, and the last can be reached', async ({
+  world,
+}) => {
+  const me = await world.server.signIn();
+  for (let index = 0; index < 50; index++) {
+    const friend = await world.server.signIn(`Sample ${index}`);
+    await world.server.link(me, friend);
+    await friend.checkIn();
+  }
+  const mine = await world.open(me);
+  await mine.goTo('Friends');
+  await friendRow(mine, 'Sample 0').hover();
+  expect(await mine.button(/^Sample \d/).count()).toBeLessThan(25);
+  await mine.page.mouse.wheel(0, 9000);
+  await expect(friendRow(mine, 'Sample 49')).toBeInViewport();
 });
 
 test('in Arabic a timer, a code and a Latin name keep their order', async ({

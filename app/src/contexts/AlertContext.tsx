@@ -10,6 +10,7 @@ import {Layer} from 'src/components/modals/Layer';
 import {AlertScreen} from 'src/navigation/screens/alert/AlertScreen';
 import {alertMarkedSeen, selectUnseenAlerts} from 'src/redux/alertsSlice';
 import {useAppSelector} from 'src/redux/hooks';
+import {takeDown} from 'src/sync/ring';
 
 import {useAccount} from './RuntimeContext';
 
@@ -20,7 +21,8 @@ export const useOpenAlert = (): ((alertId: string) => void) =>
 
 /** Shows unseen alerts over everything, one after another, until each is marked. */
 export const AlertProvider: FC<PropsWithChildren> = ({children}) => {
-  const {store, clock, services} = useAccount();
+  const account = useAccount();
+  const {store, clock} = account;
   const [openedId, setOpenedId] = useState<string | null>(null);
   const unseen = useAppSelector(selectUnseenAlerts);
   const opened = useAppSelector(({alerts}) =>
@@ -31,7 +33,7 @@ export const AlertProvider: FC<PropsWithChildren> = ({children}) => {
   const dismiss = (id: string) => {
     store.dispatch(alertMarkedSeen({id, at: toIsoTime(clock.now())}));
     void store.save('alerts');
-    services.notifier.remove(id).catch(() => {});
+    takeDown(account, id);
     setOpenedId(null);
   };
 

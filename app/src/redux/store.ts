@@ -7,6 +7,7 @@ import {friendsEntry} from './friendsSlice';
 import {kitEntries} from './kit';
 import {meEntry} from './meSlice';
 import {nicknamesEntry} from './nicknamesSlice';
+import {nudgeEntry} from './nudgeSlice';
 import {outboxEntry} from './outboxSlice';
 import {
   type PersistedStore,
@@ -22,6 +23,7 @@ const entries = {
   friends: friendsEntry,
   nicknames: nicknamesEntry,
   alerts: alertsEntry,
+  nudge: nudgeEntry,
   rung: rungEntry,
   settings: settingsEntry,
   connection: connectionEntry,

@@ -19,10 +19,11 @@ NetInfo.configure({
 export const onNetworkChange: Lifecycle['onNetworkChange'] = listener => {
   let lastReport: string | undefined;
   return NetInfo.addEventListener(state => {
-    const isOnline =
-      state.isConnected !== false && state.isInternetReachable !== false;
+    // A server that does not answer is no reason to call the phone offline.
+    const isOnline = state.isConnected !== false;
+    const isAnswered = state.isInternetReachable !== false;
     // A move from Wi-Fi to mobile data is news; signal strength is not.
-    const report = isOnline ? state.type : 'offline';
+    const report = isOnline ? `${state.type} ${isAnswered}` : 'offline';
     if (report === lastReport) return;
     lastReport = report;
     listener(isOnline);

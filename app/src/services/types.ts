@@ -25,7 +25,10 @@ export type PhoneClock = {
 export type Lifecycle = {
   isForeground(): boolean;
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
-  /** What the phone claims: a hint for retries, never a reason not to try. */
+  /**
+   * What the phone claims, first at subscribing and then at each change of
+   * network. A hint for retries, never a reason not to try.
+   */
   onNetworkChange(listener: (isOnline: boolean) => void): Unsubscribe;
 };
 

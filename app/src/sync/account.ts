@@ -65,6 +65,10 @@ export const startAccount = ({
     revive();
     return catchUp();
   };
+  const recheck = () => {
+    store.dispatch(gapSuspected());
+    void retryNow();
+  };
   socket.on('connect', () => {
     store.dispatch(socketChanged(true));
     void catchUp();
@@ -73,17 +77,16 @@ export const startAccount = ({
   scope.atEnd(close);
   scope.atEnd(
     services.lifecycle.onForegroundChange(isForeground => {
-      if (!isForeground) return;
-      store.dispatch(gapSuspected());
-      void retryNow();
+      if (isForeground) recheck();
     }),
   );
+  let isFirstReport = true;
   scope.atEnd(
     services.lifecycle.onNetworkChange(isOnline => {
-      if (isOnline === store.getState().connection.isOnline) return;
       store.dispatch(networkChanged(isOnline));
-      store.dispatch(gapSuspected());
-      void retryNow();
+      // Any later report may mean a dead socket, as when Wi-Fi gives way to data.
+      if (!isFirstReport) recheck();
+      isFirstReport = false;
     }),
   );
   void retryNow();

@@ -15,13 +15,14 @@ import {
 } from 'src/redux/alertsSlice';
 import {alertReachReceived} from 'src/redux/meSlice';
 import {selectNameOf} from 'src/redux/nicknamesSlice';
+import {nudgeReceived} from 'src/redux/nudgeSlice';
 
-import {hasRung, ring} from './ring';
+import {hasRung, ring, takeDown} from './ring';
 import type {Scope} from './scope';
 
 /** Takes in alerts and notices, by push or by catching up, and rings them. */
 export const syncInbox = (scope: Scope): void => {
-  const {store, http, socket, push, services} = scope;
+  const {store, http, socket, push} = scope;
 
   const takeAlert = (alert: ReceivedAlert) => {
     store.dispatch(alertReceived(alert));
@@ -46,12 +47,15 @@ export const syncInbox = (scope: Scope): void => {
     const heldIds = Object.keys(store.getState().alerts.byId);
     const {alerts, mine} = await getAlerts(http);
     const listedIds = new Set(alerts.map(alert => alert.id));
-    store.dispatch(alertsWithdrawn(heldIds.filter(id => !listedIds.has(id))));
+    const withdrawnIds = heldIds.filter(id => !listedIds.has(id));
+    store.dispatch(alertsWithdrawn(withdrawnIds));
+    withdrawnIds.forEach(id => takeDown(scope, id));
     alerts.forEach(takeAlert);
     if (mine) store.dispatch(alertReachReceived(mine));
   });
 
   const takeNotice = (notice: Notice) => {
+    if (notice.kind === 'nudge') store.dispatch(nudgeReceived(notice));
     if (notice.acknowledgedAt) return;
     socket.emit('notice:ack', notice.id);
     const state = store.getState();
@@ -62,7 +66,7 @@ export const syncInbox = (scope: Scope): void => {
     if (clearsId) {
       // An all-clear would only startle someone who never heard the alarm.
       if (!hasRung(scope, clearsId)) return;
-      services.notifier.remove(clearsId).catch(() => {});
+      takeDown(scope, clearsId);
     }
     const name = selectNameOf(state, aboutUserId, aboutName);
     ring(scope, noticeNotification(notice, name));

@@ -8,6 +8,9 @@ import type {Scope} from './scope';
 export const hasRung = ({store}: Scope, id: string): boolean =>
   store.getState().rung.ids.includes(id);
 
+export const takeDown = ({services}: Scope, id: string): void =>
+  void services.notifier.remove(id).catch(() => {});
+
 /** Rings once an id, however often it arrives. Sleep silences plain notices. */
 export const ring = (
   scope: Scope,

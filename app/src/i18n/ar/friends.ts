@@ -102,6 +102,7 @@ export const friends = {
     theirCodeHelp: 'كل من تضيفه يرى حالتك ومدينتك.',
     connect: 'إضافة',
     connected: 'تمت إضافة {{name}}',
+    joined: '{{name}} الآن ضمن أصدقائك',
     wrongLength: 'يتكون الرمز من 6 خانات.',
     wrongLetters: 'يتكون الرمز من حروف إنجليزية وأرقام فقط.',
   },

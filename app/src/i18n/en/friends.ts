@@ -80,6 +80,7 @@ export const friends = {
     theirCodeHelp: 'Anyone you connect with sees your status and city.',
     connect: 'Connect',
     connected: 'Connected with {{name}}',
+    joined: '{{name}} is now your friend',
     wrongLength: 'A code has 6 characters.',
     wrongLetters: 'A code has only the letters A to Z and digits.',
   },

@@ -2,7 +2,7 @@ import {type Article, HOUR, turnsBreaking} from '@safety/core';
 import {i18n} from 'src/i18n';
 import {type Feed, listedIn} from 'src/redux/community/feed';
 
-import {ring} from '../ring';
+import {ring, takeDown} from '../ring';
 import type {Scope} from '../scope';
 
 const MISSED_NEWS_RINGS_FOR_MS = 6 * HOUR;
@@ -12,9 +12,6 @@ const isBreaking = ({urgency}: Article) => urgency === 'breaking';
 
 // Two ids, so that an item which rang as plain news rings again as breaking.
 const plainIdOf = (articleId: string) => `${articleId}:plain`;
-
-const takeDown = ({services}: Scope, id: string) =>
-  void services.notifier.remove(id).catch(() => {});
 
 export const ringArticle = (scope: Scope, article: Article): void => {
   const {id, title, source} = article;

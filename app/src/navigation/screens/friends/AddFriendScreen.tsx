@@ -22,6 +22,8 @@ import {useFriendCode} from 'src/hooks/friends/useFriendCode';
 import {useCopy} from 'src/hooks/system/useCopy';
 import {GUTTER, RADIUS} from 'src/theme';
 
+import {NewFriends} from './NewFriends';
+
 const {friendCodeLength, friendCodeLifetimeMs} = LIMITS;
 
 const LiveCode: FC<FriendCode> = ({code, expiresAt}) => {
@@ -141,6 +143,7 @@ export const AddFriendScreen: FC = () => (
   <Screen title={useTranslation().t('friends.add')}>
     <MyCode />
     <TheirCode />
+    <NewFriends />
   </Screen>
 );
 

@@ -1,6 +1,6 @@
 import {DAY, HOUR, MINUTE, SECOND, toIsoTime} from '@safety/core';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {phone, setAppState} from 'src/testing/nativeMocks';
+import {phone, setAppState, setNetwork} from 'src/testing/nativeMocks';
 import {alertFrom, checkInOf, personOf, repliesFor} from 'src/testing/people';
 import {
   TEN_O_CLOCK,
@@ -120,6 +120,17 @@ test('without a live connection the list is old, safe expires, and overdue is he
   act(() => emit('connect'));
   await pass();
   expect(rows()[0]).toMatch(/unconfirmed/);
+});
+
+test('a move from Wi-Fi to mobile data catches up, and a silent server is named as such', async () => {
+  await openFriends([friend('One', {})]);
+  server.replies = {};
+  act(() => setNetwork({type: 'cellular', isInternetReachable: false}));
+  await pass(SECOND);
+  expect(screen.getByText(/^No live connection/)).toBeOnTheScreen();
+  act(() => setNetwork({type: 'none', isConnected: false}));
+  await pass();
+  expect(screen.getByText(/^Your phone is offline/)).toBeOnTheScreen();
 });
 
 test('after 24 h an unresolved alert gives way, and the row still says so', async () => {

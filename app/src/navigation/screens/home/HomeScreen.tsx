@@ -15,6 +15,7 @@ import {AlertProgress} from './AlertProgress';
 import {OutboxWarning, ReminderWarning} from './CheckInWarnings';
 import {EmergencyButton} from './EmergencyButton';
 import {FriendsSummary} from './FriendsSummary';
+import {NudgeBanner} from './NudgeBanner';
 import {StatusCard} from './StatusCard';
 
 const MyDot: FC<{me: PersonStatus}> = ({me}) => (
@@ -35,6 +36,7 @@ const Top: FC = () => (
   <View style={styles.top}>
     <AlertProgress />
     <OutboxWarning />
+    <NudgeBanner />
     <StatusCard />
     <EmergencyButton />
     <FriendsSummary />
