@@ -17,7 +17,7 @@ import {createAcknowledgementHandler} from './realtime/acknowledgements.ts';
 import {acceptConnections} from './realtime/connections.ts';
 import {closeRealtime, createRealtime} from './realtime/realtime.ts';
 import {redeliver} from './realtime/redelivery.ts';
-import {closeRedis, connectRedis} from './realtime/redis.ts';
+import {closeRedis, connectRedis, findPlaceInStream} from './realtime/redis.ts';
 import type {Stop} from './repeat.ts';
 import {type RouteOptions, addRoutes} from './routes.ts';
 import {addSamples} from './trial/samples.ts';
@@ -72,6 +72,7 @@ const assemble = async (
   const realtime = createRealtime(app.server, redis, admits);
   onClose(() => closeHttp(app));
   onClose(() => closeRealtime(realtime));
+  if (redis) await findPlaceInStream(realtime.io.sockets);
   const {db, run, transaction} = database;
   const context: Context = {
     db,

@@ -2,26 +2,28 @@ import type {Profile} from '@safety/core';
 import {eq} from 'drizzle-orm';
 
 import {type SessionKey, announceSessionChange} from '../auth/sessions.ts';
-import type {Database, Store} from '../db/database.ts';
+import type {Database, Statement, Store} from '../db/database.ts';
 import {unauthorized} from '../http/refusal.ts';
 import {profiles} from './tables.ts';
 
+const READ_PROFILE: Statement = {
+  name: 'read-profile',
+  text: `
+    select id, display_name as "displayName", role, ad_free as "adFree",
+      news_push as "newsPush", push_token as "pushToken",
+      phone_shared as "phoneShared", created_at as "createdAt"
+    from profiles where id = $1`,
+};
+
+type ProfileRow = Omit<Profile, 'createdAt'> & {createdAt: Date};
+
 export const readProfile = async (
-  {db}: Store,
+  {run}: Store,
   userId: string,
 ): Promise<Profile> => {
-  const [row] = await db.select().from(profiles).where(eq(profiles.id, userId));
+  const [row] = await run<ProfileRow>(READ_PROFILE, [userId]);
   if (!row) throw unauthorized();
-  return {
-    id: row.id,
-    displayName: row.displayName,
-    role: row.role,
-    adFree: row.adFree,
-    newsPush: row.newsPush,
-    pushToken: row.pushToken,
-    phoneShared: row.phoneShared,
-    createdAt: row.createdAt.toISOString(),
-  };
+  return {...row, createdAt: row.createdAt.toISOString()};
 };
 
 /** Null if there is no such person. Running servers hear of it at once. */

@@ -4,7 +4,12 @@ import {hash, randomBytes} from 'node:crypto';
 import {EventEmitter} from 'node:events';
 
 import {batched} from '../batch.ts';
-import type {Database, Statement, Store} from '../db/database.ts';
+import {
+  type Database,
+  type Statement,
+  type Store,
+  listSql,
+} from '../db/database.ts';
 
 export type Account = {
   userId: string;
@@ -33,7 +38,7 @@ const FIND_SESSIONS: Statement = {
   text: `
     select user_id as "userId", role, token_hash as "tokenHash"
     from sessions join profiles on id = user_id
-    where token_hash = any($1::text[])`,
+    where token_hash = any(${listSql('$1', 'text')})`,
 };
 
 const ANNOUNCE_SESSIONS: Statement = {

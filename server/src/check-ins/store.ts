@@ -1,6 +1,6 @@
 import type {CheckIn} from '@safety/core';
 
-import type {Statement, Store} from '../db/database.ts';
+import {type Statement, type Store, listSql} from '../db/database.ts';
 import {overdueNoticeTime} from '../notices/plan.ts';
 import {
   PERSON_COLUMNS,
@@ -19,8 +19,8 @@ const STORE_CHECK_INS: Statement = {
   text: `
     with tap as (
       select sent.*
-      from unnest($1::uuid[], array(select jsonb_array_elements($2)), $3::timestamptz[])
-        as sent (user_id, check_in, due_at),
+      from unnest(${listSql('$1', 'uuid')}, array(select jsonb_array_elements($2)),
+        ${listSql('$3', 'timestamptz')}) as sent (user_id, check_in, due_at),
       lateral (
         select from profiles
         where id = user_id and ($5 or not reported_overdue)

@@ -32,6 +32,13 @@ export type Database = Store & {
   close: () => Promise<void>;
 };
 
+/**
+ * An array parameter of a `Statement`. If PostgreSQL can see an array's length
+ * it plans again on every call, which for a short one costs more than the work.
+ */
+export const listSql = (parameter: string, type: string): string =>
+  `(select ${parameter}::${type}[])::${type}[]`;
+
 export const CASING = 'snake_case';
 
 export const PING: Statement = {name: 'ping', text: 'select 1'};

@@ -80,6 +80,8 @@ export const createApp = async (
 
   await app.register(compress, {
     encodings: ['br', 'gzip'],
+    // For an overview, a stream costs more than the compression itself.
+    syncThreshold: 32 * 1024,
     globalDecompression: false,
   });
   await app.register(swagger, {

@@ -28,7 +28,7 @@ type Encoded = {json: string; gzipped: Buffer};
 // Half of the default pool, which leaves the other half to writes.
 const READS_AT_ONCE = 5;
 const MAX_WAITING = 20_000;
-const SHARED_READ_PAUSE_MS = 100;
+const SHARED_READ_PAUSE_MS = 200;
 
 const compress = promisify(gzip);
 

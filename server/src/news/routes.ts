@@ -29,6 +29,7 @@ export const addNewsRoutes = (
   member.get(
     '/articles',
     {
+      config: {sameForEveryone: true},
       schema: {
         querystring: pageQuerySchema,
         response: {200: articleListSchema},

@@ -10,7 +10,7 @@ import {sendNotices, withdrawAllClears} from './send.ts';
 import {settleNotices} from './settle.ts';
 
 // Polled, since another server or a jump of the clock can bring a deadline on.
-const POLL_MS = 200;
+const POLL_MS = 100;
 const BATCH_SIZE = 200;
 
 const ANY_DUE: Statement = {

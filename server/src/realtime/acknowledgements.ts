@@ -8,21 +8,25 @@ import {ACKNOWLEDGE_NOTICES} from '../notices/list.ts';
 import type {MemberSocket} from './realtime.ts';
 
 const MAX_WAITING = 50_000;
+const WRITE_PAUSE_MS = 100;
 
 type Acknowledgement = {userId: string; id: string};
 
 /** One that is dropped or fails does no harm: its event is emitted again. */
 const batchWrites = ({run, clock, log}: Context, statement: Statement) => {
   let waiting = 0;
-  const write = batched(async (batch: Acknowledgement[]) => {
-    waiting -= batch.length;
-    await run(statement, [
-      batch.map(({userId}) => userId),
-      batch.map(({id}) => id),
-      new Date(clock()),
-    ]).catch((err: unknown) => log.warn({err}, `${statement.name} failed`));
-    return batch;
-  });
+  const write = batched(
+    async (batch: Acknowledgement[]) => {
+      waiting -= batch.length;
+      await run(statement, [
+        batch.map(({userId}) => userId),
+        batch.map(({id}) => id),
+        new Date(clock()),
+      ]).catch((err: unknown) => log.warn({err}, `${statement.name} failed`));
+      return batch;
+    },
+    {pauseMs: WRITE_PAUSE_MS},
+  );
 
   // Shared by all sockets, each of which calls it as `this`.
   return function (this: MemberSocket, sent: unknown) {

@@ -1,5 +1,6 @@
 import {SECOND} from '@safety/core';
 import {createAdapter} from '@socket.io/redis-streams-adapter';
+import {setTimeout as sleep} from 'node:timers/promises';
 import type {Logger} from 'pino';
 import {createClient} from 'redis';
 import type {Namespace} from 'socket.io';
@@ -7,6 +8,8 @@ import type {Namespace} from 'socket.io';
 import {SetupError} from '../setupError.ts';
 
 const RECONNECT_MS = 250;
+const HEARTBEAT = {type: 2};
+const HEARTBEAT_MS = 10;
 
 const createRedis = (url: string, shouldReconnect: () => boolean) =>
   createClient({
@@ -71,4 +74,28 @@ export const createRedisAdapter = (
     };
     return adapter;
   };
+};
+
+type Reader = {
+  publish: (message: typeof HEARTBEAT) => void;
+  onRawMessage: (...entry: unknown[]) => void;
+};
+
+/**
+ * Until it has read one entry the adapter asks only for "newer than now", and
+ * misses whatever comes between two of its reads. This gives it that entry.
+ */
+export const findPlaceInStream = async ({
+  adapter,
+}: Namespace): Promise<void> => {
+  const reader = adapter as unknown as Reader;
+  const {onRawMessage} = reader;
+  reader.onRawMessage = (...entry) => {
+    reader.onRawMessage = onRawMessage;
+    reader.onRawMessage(...entry);
+  };
+  while (reader.onRawMessage !== onRawMessage) {
+    reader.publish(HEARTBEAT);
+    await sleep(HEARTBEAT_MS);
+  }
 };

@@ -25,8 +25,10 @@ export const addShelterRoutes = (
   {member, admin}: Scopes,
   context: Context,
 ): void => {
-  member.get('/shelters', {schema: LIST}, ({query}) =>
-    listShelters(context, 'verified', query.before),
+  member.get(
+    '/shelters',
+    {config: {sameForEveryone: true}, schema: LIST},
+    ({query}) => listShelters(context, 'verified', query.before),
   );
 
   admin.get('/admin/shelters', {schema: LIST}, ({query}) =>

@@ -1,6 +1,6 @@
 import {type PersonStatus, deriveStatus} from '@safety/core';
 
-import type {Statement, Store} from '../db/database.ts';
+import {type Statement, type Store, listSql} from '../db/database.ts';
 import {unauthorized} from '../http/refusal.ts';
 import type {Change} from '../realtime/commitThenEmit.ts';
 
@@ -34,7 +34,7 @@ const LOCK_PEOPLE: Statement = {
   name: 'lock-people',
   text: `
     select ${LOCKED_PERSON_COLUMNS} from profiles person
-    where id = any($1::uuid[]) order by id for no key update`,
+    where id = any(${listSql('$1', 'uuid')}) order by id for no key update`,
 };
 
 const READ_FRIEND_IDS: Statement = {

@@ -37,6 +37,7 @@ export const addThreadRoutes = (
   member.get(
     '/threads',
     {
+      config: {sameForEveryone: true},
       schema: {
         querystring: threadQuerySchema,
         response: {200: threadListSchema},
