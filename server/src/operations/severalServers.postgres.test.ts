@@ -1,4 +1,4 @@
-import {HOUR} from '@safety/core';
+import {HOUR, LIMITS} from '@safety/core';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {
@@ -46,6 +46,26 @@ describe.skipIf(!isRedisInstalled())(
       await east.link(amal, badr);
       return {amal, badr, amalInWest: personAt(west.url, amal)};
     };
+
+    it('limits the sockets of an account across both, counting only open ones', async () => {
+      const {amal, amalInWest} = await friendsApart();
+      const open = [await amalInWest.connect()];
+      for (let closed = 0; closed < LIMITS.socketsPerAccount; closed++) {
+        const {socket} = await amal.connect();
+        const {id} = socket;
+        socket.close();
+        await expect
+          .poll(() => east.context.realtime.io.sockets.sockets.has(id))
+          .toBe(false);
+      }
+      while (open.length < LIMITS.socketsPerAccount)
+        open.push(await amal.connect());
+      await open[0].settle();
+      open.push(await amal.connect());
+      await expect
+        .poll(() => open.map(({socket}) => socket.connected))
+        .toEqual([false, ...Array(LIMITS.socketsPerAccount).fill(true)]);
+    });
 
     it("delivers to the other server's sockets", async () => {
       const {amal, badr} = await friendsApart();

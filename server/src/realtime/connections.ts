@@ -1,10 +1,11 @@
-import {LIMITS, SECOND} from '@safety/core';
+import {SECOND} from '@safety/core';
 
 import {hashToken} from '../auth/sessions.ts';
 import type {Context} from '../context.ts';
 import {type Stop, repeat} from '../repeat.ts';
 import {ADMINS_ROOM, type MemberSocket, socketsOf} from './realtime.ts';
 import type {Redis} from './redis.ts';
+import {createSocketLimit} from './socketLimit.ts';
 import {
   type Connection,
   connectionsOf,
@@ -76,14 +77,12 @@ export const acceptConnections = (
     );
   });
 
+  const limitSockets = createSocketLimit(io, redis);
   io.on('connection', socket => {
     const {userId} = socket.data.account;
     void socket.join(userId);
     joinRoleRoom(socket);
-    // The oldest is the likeliest to be dead, and the newest must get alerts.
-    socketsOf(io, userId)
-      .slice(0, -LIMITS.socketsPerAccount)
-      .forEach(oldest => oldest.disconnect(true));
+    limitSockets(socket);
 
     socket.on('connection:probe', answerProbe);
     onConnection(socket);

@@ -5,11 +5,11 @@ import {
   type Status,
   toIsoTime,
 } from '@safety/core';
-import {eq} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 
 import {profiles} from '../account/tables.ts';
 import {raiseAlert} from '../alerts/raise.ts';
-import {alerts} from '../alerts/tables.ts';
+import {alertReceipts, alerts} from '../alerts/tables.ts';
 import {createCheckInRecorder} from '../check-ins/checkIn.ts';
 import type {Context} from '../context.ts';
 import {linkFriends} from '../friends/friendships.ts';
@@ -107,4 +107,15 @@ export const arrangeFamily = async (
     }
     await putInStatus(context, family[status], status);
   }
+  // So that a sample opens on Home, and not on a red screen.
+  const now = new Date(context.clock());
+  await context.db
+    .update(alertReceipts)
+    .set({seenAt: now, acknowledgedAt: now})
+    .where(
+      and(
+        eq(alertReceipts.senderId, family.alert),
+        inArray(alertReceipts.recipientId, Object.values(family)),
+      ),
+    );
 };

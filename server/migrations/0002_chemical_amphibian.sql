@@ -1,1 +1,0 @@
-CREATE INDEX "notices_recipient_id_index" ON "notices" USING btree ("recipient_id") WHERE "notices"."acknowledged_at" is null;
