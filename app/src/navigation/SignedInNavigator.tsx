@@ -34,21 +34,21 @@ const NotificationTaps: FC = () => {
 const Tabs: FC = () => (
   <>
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Friends" component={FriendsScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Guides" component={GuidesScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Friends" getComponent={() => FriendsScreen} />
+      <Tab.Screen name="Map" getComponent={() => MapScreen} />
+      <Tab.Screen name="Guides" getComponent={() => GuidesScreen} />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} />
     </Tab.Navigator>
     <NotificationTaps />
   </>
 );
 
 const SCREENS = {
-  Tabs,
-  Friend: FriendScreen,
-  AddFriend: AddFriendScreen,
-  Reach: ReachScreen,
+  Tabs: () => Tabs,
+  Friend: () => FriendScreen,
+  AddFriend: () => AddFriendScreen,
+  Reach: () => ReachScreen,
   ...communityScreens,
   ...kitScreens,
 };

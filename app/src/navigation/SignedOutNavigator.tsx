@@ -6,7 +6,11 @@ import {GuidesScreen} from './screens/guides/GuidesScreen';
 import {SignInScreen} from './screens/sign-in/SignInScreen';
 import {ScreenStack} from './stack';
 
-const SCREENS = {SignIn: SignInScreen, Kit: GuidesScreen, ...kitScreens};
+const SCREENS = {
+  SignIn: () => SignInScreen,
+  Kit: () => GuidesScreen,
+  ...kitScreens,
+};
 
 export const SignedOutNavigator: FC = () => (
   <DialogProvider>

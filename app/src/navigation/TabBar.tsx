@@ -8,7 +8,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {Icon} from 'src/components/ui/Icon';
 import {Text} from 'src/components/ui/Text';
 import {useTheme} from 'src/contexts/ThemeContext';
-import {FILTERS} from 'src/helpers/overview';
+import {type Entry, FILTERS} from 'src/helpers/overview';
 import {useOverview} from 'src/hooks/friends/useOverview';
 import {RADIUS} from 'src/theme';
 
@@ -27,7 +27,7 @@ type TabProps = {
   name: keyof TabRoutes;
   isActive: boolean;
   onPress(): void;
-  badge?: {count: number; isAlert: boolean};
+  badge?: {count: number; isAlert: boolean} | null;
 };
 
 const Tab: FC<TabProps> = ({name, isActive, onPress, badge}) => {
@@ -76,14 +76,17 @@ const Tab: FC<TabProps> = ({name, isActive, onPress, badge}) => {
   );
 };
 
-const FriendsTab: FC<TabProps> = props => {
-  const worrying = useOverview().filter(FILTERS.attention);
-  const badge = worrying[0] && {
-    count: worrying.length,
-    isAlert: worrying[0].status === 'alert',
-  };
-  return <Tab {...props} badge={badge} />;
+const badgeOf = (entries: Entry[]) => {
+  const worrying = entries.filter(FILTERS.attention);
+  const [worst] = worrying;
+  return worst
+    ? {count: worrying.length, isAlert: worst.status === 'alert'}
+    : null;
 };
+
+const FriendsTab: FC<TabProps> = props => (
+  <Tab {...props} badge={useOverview(badgeOf)} />
+);
 
 export const TabBar: FC<BottomTabBarProps> = ({state, navigation, insets}) => {
   const {colors} = useTheme();

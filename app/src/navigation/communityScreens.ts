@@ -26,9 +26,9 @@ export type CommunityRoutes = {
 };
 
 export const communityScreens: Screens<keyof CommunityRoutes> = {
-  News: NewsScreen,
-  Article: ArticleScreen,
-  Thread: ThreadScreen,
+  News: () => NewsScreen,
+  Article: () => ArticleScreen,
+  Thread: () => ThreadScreen,
   Admin: adminOnly(() => AdminScreen),
   AdminList: adminOnly(() => AdminListScreen),
   ArticleEditor: adminOnly(() => ArticleEditor),

@@ -23,12 +23,12 @@ export type KitRoutes = {
 
 /** Mounted signed out as well, when nothing leads to an account's own screens. */
 export const kitScreens: Screens<keyof KitRoutes> = {
-  Numbers: NumbersScreen,
-  Embassies: EmbassiesScreen,
-  Guide: GuideScreen,
-  Checklist: ChecklistScreen,
-  Medical: MedicalScreen,
-  MedicalCard: MedicalCardScreen,
-  Privacy: PrivacyScreen,
-  Credits: CreditsScreen,
+  Numbers: () => NumbersScreen,
+  Embassies: () => EmbassiesScreen,
+  Guide: () => GuideScreen,
+  Checklist: () => ChecklistScreen,
+  Medical: () => MedicalScreen,
+  MedicalCard: () => MedicalCardScreen,
+  Privacy: () => PrivacyScreen,
+  Credits: () => CreditsScreen,
 };

@@ -9,8 +9,9 @@ import type {Routes, ScreenProps} from './routes';
 
 const Stack = createStackNavigator<Routes>();
 
+/** Functions, so that a screen's module runs only when it is first opened. */
 export type Screens<Name extends keyof Routes = keyof Routes> = {
-  [Each in Name]: ComponentType<ScreenProps<Each>>;
+  [Each in Name]: () => ComponentType<ScreenProps<Each>>;
 };
 
 const OPTIONS: StackNavigationOptions = {
@@ -27,11 +28,11 @@ export const ScreenStack: FC<{screens: Partial<Screens>}> = ({
   return (
     <Stack.Navigator
       screenOptions={isStill ? {...OPTIONS, animation: 'none'} : OPTIONS}>
-      {Object.entries(screens).map(([name, component]) => (
+      {Object.entries(screens).map(([name, load]) => (
         <Stack.Screen
           key={name}
           name={name as keyof Routes}
-          component={component as ComponentType}
+          getComponent={load as () => ComponentType}
         />
       ))}
     </Stack.Navigator>

@@ -20,7 +20,8 @@ import type {AppState} from 'src/redux/store';
 import type {Job} from './job';
 import type {Scope} from './scope';
 
-const BURST_WINDOW_MS = 16;
+const FRAME_MS = 16;
+const UPDATES_A_FRAME = 3;
 
 /** Keeps my status and my friends' current. Returns the job that refetches them. */
 export const syncPeople = (scope: Scope): Job => {
@@ -44,26 +45,32 @@ export const syncPeople = (scope: Scope): Job => {
     store.dispatch(profileReceived(await getProfile(http))),
   );
 
-  // The first update is drawn at once, and a burst behind it in one go.
-  let burst: PersonStatus[] | null = null;
-  const applyStatuses = (people: PersonStatus[]) => {
+  // The first update is drawn at once, and a burst behind it a few each frame.
+  const waiting: PersonStatus[] = [];
+  let nextFrame: ReturnType<typeof setTimeout> | undefined;
+  const applyWaiting = () => {
+    const isOnScreen = services.lifecycle.isForeground();
+    const people = waiting.splice(0, isOnScreen ? UPDATES_A_FRAME : Infinity);
+    nextFrame = undefined;
+    if (people.length === 0) return;
     store.dispatch(friendStatusesReceived(people));
     const {byId} = store.getState().friends;
     if (people.some(({userId}) => !(userId in byId))) void friendsJob.run();
+    // The inner timer starts after the redraw, and so leaves time to paint.
+    if (isOnScreen) {
+      nextFrame = setTimeout(() => {
+        nextFrame = setTimeout(applyWaiting, FRAME_MS);
+      });
+    }
   };
+  scope.atEnd(() => clearTimeout(nextFrame));
   socket.on('friend:status', person => {
     if (person.userId === scope.accountId) {
       store.dispatch(myStatusReceived(person));
-    } else if (burst) {
-      burst.push(person);
-    } else {
-      burst = [];
-      applyStatuses([person]);
-      setTimeout(() => {
-        if (burst?.length) applyStatuses(burst);
-        burst = null;
-      }, BURST_WINDOW_MS);
+      return;
     }
+    waiting.push(person);
+    if (nextFrame === undefined) applyWaiting();
   });
   socket.on('friend:removed', removal => {
     store.dispatch(friendRemoved(removal));

@@ -1,5 +1,10 @@
 import type {FC} from 'react';
-import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import {useTheme} from 'src/contexts/ThemeContext';
 import {
   BASE_TEXT_STYLE,
@@ -18,34 +23,60 @@ export type Props = TextProps & {
   isFigure?: boolean;
 };
 
+type Look = Pick<
+  Required<TextStyle>,
+  'color' | 'fontWeight' | 'writingDirection'
+> & {
+  variant: TypeVariant;
+  scale: number;
+};
+
+const looks = new Map<string, TextStyle>();
+
+// Registered once each: a browser would compile an inline style at every redraw.
+const styleOf = (look: Look): TextStyle => {
+  const key = Object.values(look).join();
+  const known = looks.get(key);
+  if (known) return known;
+  const {variant, scale, ...rest} = look;
+  const {size, line} = TYPE[variant];
+  const {text} = StyleSheet.create<{text: TextStyle}>({
+    text: {
+      ...BASE_TEXT_STYLE,
+      ...rest,
+      fontSize: size * scale,
+      lineHeight: line * scale,
+      flexShrink: 1,
+      maxWidth: '100%',
+    },
+  });
+  looks.set(key, text);
+  return text;
+};
+
 export const Text: FC<Props> = ({
   variant = 'body',
   color = 'text',
-  weight,
+  weight = TYPE[variant].weight,
   isCentered,
   isFigure,
   style,
   ...props
 }) => {
   const {colors, direction} = useTheme();
-  const type = TYPE[variant];
-  const scale = Math.min(
-    PAGE_TEXT_SCALE,
-    props.maxFontSizeMultiplier ?? Infinity,
-  );
+  const look = styleOf({
+    variant,
+    scale: Math.min(PAGE_TEXT_SCALE, props.maxFontSizeMultiplier ?? Infinity),
+    color: colors[color],
+    fontWeight: weight,
+    writingDirection: isFigure ? 'ltr' : direction,
+  });
   return (
     <NativeText
       {...(props.role === 'heading' && {'aria-level': 1})}
       {...props}
       style={[
-        styles.base,
-        {
-          color: colors[color],
-          fontSize: type.size * scale,
-          lineHeight: type.line * scale,
-          fontWeight: weight ?? type.weight,
-          writingDirection: isFigure ? 'ltr' : direction,
-        },
+        look,
         isCentered && styles.centered,
         isFigure && styles.figure,
         style,
@@ -55,7 +86,6 @@ export const Text: FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
-  base: {...BASE_TEXT_STYLE, flexShrink: 1, maxWidth: '100%'},
   centered: {textAlign: 'center'},
   figure: {fontVariant: ['tabular-nums']},
 });

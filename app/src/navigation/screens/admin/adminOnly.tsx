@@ -7,8 +7,8 @@ import {useIsAdmin} from 'src/hooks/admin/useIsAdmin';
 /** Never loads the screen for a member, and closes it when the role is revoked. */
 export const adminOnly = <Props extends object>(
   load: () => ComponentType<Props>,
-): FC<Props> => {
-  return function AdminOnly(props) {
+): (() => FC<Props>) => {
+  const AdminOnly: FC<Props> = props => {
     const {t} = useTranslation();
     return useIsAdmin() ? (
       createElement(load(), props)
@@ -18,4 +18,5 @@ export const adminOnly = <Props extends object>(
       </Screen>
     );
   };
+  return () => AdminOnly;
 };

@@ -4,9 +4,6 @@ import {type FC, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Spinner} from 'src/components/indicators/Spinner';
-import {SearchField} from 'src/components/input/SearchField';
-import {PillGroup} from 'src/components/pill/PillGroup';
-import {Banner} from 'src/components/ui/Banner';
 import {EmptyState} from 'src/components/ui/EmptyState';
 import {useBottomSpace} from 'src/components/ui/Screen';
 import {SectionTitle} from 'src/components/ui/SectionTitle';
@@ -26,10 +23,9 @@ import {useIsStale} from 'src/hooks/system/useIsStale';
 import {useAppSelector} from 'src/redux/hooks';
 import {GUTTER} from 'src/theme';
 
+import {FriendFilters} from './FriendFilters';
 import {FriendRow} from './FriendRow';
-import {PushBanner} from './PushBanner';
 
-const SEARCH_FROM_FRIENDS = 9;
 // Otherwise a friend who moves to the top would land above the visible part.
 const NO_ANCHORING = {disabled: true};
 
@@ -82,22 +78,20 @@ const Empty: FC<{onShowAll(): void}> = ({onShowAll}) => {
 export const FriendList: FC = () => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {services} = useAccount();
   const paddingBottom = useBottomSpace() + GUTTER;
-  const entries = useOverview();
   const nicknames = useAppSelector(state => state.nicknames.byUserId);
   const [filter, setFilter] = useState<Filter>('all');
   const [query, setQuery] = useState('');
 
-  const latestItems = useMemo(() => {
-    const wanted = foldForSearch(query);
-    const matches = ({person: {userId, displayName, checkIn}}: Entry) =>
-      !wanted ||
-      [displayName, nicknames[userId], checkIn && regionText(checkIn)].some(
-        text => text && foldForSearch(text).includes(wanted),
-      );
-    return toItems(entries.filter(FILTERS[filter]).filter(matches));
-  }, [entries, filter, query, nicknames]);
+  const wanted = foldForSearch(query);
+  const matches = ({person: {userId, displayName, checkIn}}: Entry) =>
+    !wanted ||
+    [displayName, nicknames[userId], checkIn && regionText(checkIn)].some(
+      text => text && foldForSearch(text).includes(wanted),
+    );
+  const latestItems = useOverview(entries =>
+    toItems(entries.filter(FILTERS[filter]).filter(matches)),
+  );
   const [items, touchHandlers] = useStillWhileTouched(latestItems);
 
   const openFriend = useCallback(
@@ -116,9 +110,17 @@ export const FriendList: FC = () => {
     [t, openFriend],
   );
 
-  const totalOf = (name: Filter) => entries.filter(FILTERS[name]).length;
-  const filters = (Object.keys(FILTERS) as Filter[]).filter(
-    name => name === filter || totalOf(name) > 0,
+  // The same element, so that a change of order redraws nothing but rows.
+  const header = useMemo(
+    () => (
+      <FriendFilters
+        filter={filter}
+        query={query}
+        onFilter={setFilter}
+        onQuery={setQuery}
+      />
+    ),
+    [filter, query],
   );
 
   return (
@@ -133,33 +135,7 @@ export const FriendList: FC = () => {
         onScrollBeginDrag={touchHandlers.onScrollBeginDrag}
         onScrollEndDrag={touchHandlers.onScrollEndDrag}
         contentContainerStyle={{paddingBottom}}
-        ListHeaderComponent={
-          <View style={[styles.inset, styles.controls]}>
-            <PushBanner />
-            {services.backgroundConnection.kind === 'none' && (
-              <Banner tone="plain" message={t('friends.openOnly')} />
-            )}
-            {entries.length > 0 && (
-              <PillGroup
-                isScrolling
-                label={t('friends.filterLabel')}
-                values={filters}
-                selected={filter}
-                labelOf={name =>
-                  t(`friends.filter.${name}`, {total: totalOf(name)})
-                }
-                onSelect={setFilter}
-              />
-            )}
-            {(entries.length >= SEARCH_FROM_FRIENDS || query !== '') && (
-              <SearchField
-                label={t('friends.search')}
-                value={query}
-                onChangeText={setQuery}
-              />
-            )}
-          </View>
-        }
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <Empty
             onShowAll={() => {
@@ -176,5 +152,4 @@ export const FriendList: FC = () => {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   inset: {paddingHorizontal: GUTTER},
-  controls: {gap: 10},
 });

@@ -6,7 +6,7 @@ import {StatusChip} from 'src/components/indicators/StatusChip';
 import {Icon} from 'src/components/ui/Icon';
 import {Text} from 'src/components/ui/Text';
 import {useTheme} from 'src/contexts/ThemeContext';
-import {FILTERS} from 'src/helpers/overview';
+import {type Entry, FILTERS} from 'src/helpers/overview';
 import {useFriendCount} from 'src/hooks/friends/useFriendCount';
 import {useOverview} from 'src/hooks/friends/useOverview';
 import {selectIsLive} from 'src/redux/connectionSlice';
@@ -14,20 +14,27 @@ import {useAppSelector} from 'src/redux/hooks';
 import {RADIUS} from 'src/theme';
 
 /** Counts those who need attention, or everyone when nobody does. */
+const countStatuses = (entries: Entry[]) => {
+  const worrying = entries.filter(FILTERS.attention);
+  const counted = worrying.length > 0 ? worrying : entries;
+  return [...new Set(counted.map(entry => entry.status))].map(status => ({
+    status,
+    count: counted.filter(entry => entry.status === status).length,
+  }));
+};
+
 export const FriendsSummary: FC = () => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {navigate} = useNavigation();
-  const entries = useOverview();
+  const counts = useOverview(countStatuses);
   const isLive = useAppSelector(selectIsLive);
   const hasNone = useFriendCount() === 0;
 
-  const worrying = entries.filter(FILTERS.attention);
-  const counted = worrying.length > 0 ? worrying : entries;
-  const chips = [...new Set(counted.map(entry => entry.status))].map(status => {
-    const count = counted.filter(entry => entry.status === status).length;
-    return {status, label: t(`friends.count.${status}`, {count})};
-  });
+  const chips = counts.map(({status, count}) => ({
+    status,
+    label: t(`friends.count.${status}`, {count}),
+  }));
   const title = t(hasNone ? 'friends.add' : 'tabs.Friends');
   const sentence = [
     title,

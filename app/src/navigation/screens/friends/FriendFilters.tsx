@@ -1,0 +1,68 @@
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SearchField} from 'src/components/input/SearchField';
+import {PillGroup} from 'src/components/pill/PillGroup';
+import {Banner} from 'src/components/ui/Banner';
+import {useRuntime} from 'src/contexts/RuntimeContext';
+import {type Entry, FILTERS, type Filter} from 'src/helpers/overview';
+import {useOverview} from 'src/hooks/friends/useOverview';
+import {GUTTER} from 'src/theme';
+
+import {PushBanner} from './PushBanner';
+
+const SEARCH_FROM_FRIENDS = 9;
+const NAMES = Object.keys(FILTERS) as Filter[];
+
+const countEach = (entries: Entry[]) =>
+  Object.fromEntries(
+    NAMES.map(name => [name, entries.filter(FILTERS[name]).length]),
+  ) as Record<Filter, number>;
+
+type Props = {
+  filter: Filter;
+  query: string;
+  onFilter(filter: Filter): void;
+  onQuery(query: string): void;
+};
+
+/** What stands above the list: why alerts may not ring, the counts and the search. */
+export const FriendFilters: FC<Props> = ({
+  filter,
+  query,
+  onFilter,
+  onQuery,
+}) => {
+  const {t} = useTranslation();
+  const {kind} = useRuntime().services.backgroundConnection;
+  const totals = useOverview(countEach);
+  return (
+    <View style={styles.controls}>
+      <PushBanner />
+      {kind === 'none' && (
+        <Banner tone="plain" message={t('friends.openOnly')} />
+      )}
+      {totals.all > 0 && (
+        <PillGroup
+          isScrolling
+          label={t('friends.filterLabel')}
+          values={NAMES.filter(name => name === filter || totals[name] > 0)}
+          selected={filter}
+          labelOf={name => t(`friends.filter.${name}`, {total: totals[name]})}
+          onSelect={onFilter}
+        />
+      )}
+      {(totals.all >= SEARCH_FROM_FRIENDS || query !== '') && (
+        <SearchField
+          label={t('friends.search')}
+          value={query}
+          onChangeText={onQuery}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: {gap: 10, paddingHorizontal: GUTTER},
+});
