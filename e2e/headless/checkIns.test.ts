@@ -168,6 +168,23 @@ test.each([
   },
 );
 
+test('an outbox that one launch cannot read is still there for the next', async () => {
+  const {a, sender} = await pair();
+  await queueOffline(sender);
+  await sender.kill();
+  sender.beforeRead = key => {
+    if (key.endsWith('outbox')) throw new Error('busy');
+  };
+  await sender.launch();
+  await sender.account().store.save('outbox');
+  await sender.kill();
+
+  sender.beforeRead = () => {};
+  sender.network.heal();
+  await sender.launch();
+  await until(async () => expect((await stored(a)).checkIn).not.toBeNull());
+});
+
 test('a check-in that the disk refuses is not called queued, and is still sent', async () => {
   const {sender} = await pair();
   sender.isDiskFull = true;

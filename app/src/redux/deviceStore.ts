@@ -60,10 +60,11 @@ export const {capabilitiesFetched, trialSubjectChanged} = server.actions;
 export const {sessionChanged} = session.actions;
 export const {languageChosen, clockOffsetMeasured} = phone.actions;
 
+// Always overwritten, or an old account's id could outlive a new sign-in.
 const entries = {
-  session: {reducer: session.reducer, keep: 'own'},
-  phone: {reducer: phone.reducer, keep: 'own'},
-  server: {reducer: server.reducer, keep: 'own', schema: serverSchema},
+  session: {reducer: session.reducer, keep: 'cache'},
+  phone: {reducer: phone.reducer, keep: 'cache'},
+  server: {reducer: server.reducer, keep: 'cache', schema: serverSchema},
 } as const;
 
 export type DeviceState = StateOf<typeof entries>;

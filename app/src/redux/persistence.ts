@@ -18,7 +18,10 @@ const READ_ATTEMPTS = 4;
 
 export type SliceEntry<State> = {
   reducer: Reducer<State>;
-  /** `own` outlives signing out, `cache` does not, `memory` is never stored. */
+  /**
+   * `own` outlives signing out and is never overwritten unread, a `cache` can be
+   * had again, and `memory` is never stored.
+   */
   keep: 'own' | 'cache' | 'memory';
   /** Stored state that does not fit is dropped rather than drawn. */
   schema?: ZodType;
@@ -42,7 +45,6 @@ export type PersistedStore<State> = Store<State, UnknownAction> & {
   close(): Promise<void>;
 };
 
-// A failed read must not pass for an empty slice, which would then overwrite it.
 const readPatiently = async (storage: KeyValueStorage, key: string) => {
   for (let failures = 0; ; failures++) {
     try {
@@ -61,14 +63,26 @@ export const createPersistedStore = <Entries extends SliceEntries>(
   keyPrefix: string,
 ): PersistedStore<StateOf<Entries>> => {
   const refusedKeys = new Set<string>();
-  const watchedStorage = {
-    getItem: (key: string) => readPatiently(storage, key),
-    removeItem: (key: string) => storage.removeItem(key),
-    setItem: (key: string, value: string) =>
-      storage.setItem(key, value).then(
-        () => refusedKeys.delete(key),
-        () => refusedKeys.add(key),
-      ),
+  const storageFor = ({keep}: SliceEntries[string]): KeyValueStorage => {
+    let mayOverwrite = keep !== 'own';
+    return {
+      async getItem(key) {
+        const stored = await readPatiently(storage, key);
+        mayOverwrite = true;
+        return stored;
+      },
+      async setItem(key, value) {
+        const isWritten =
+          mayOverwrite &&
+          (await storage.setItem(key, value).then(
+            () => true,
+            () => false,
+          ));
+        if (isWritten) refusedKeys.delete(key);
+        else refusedKeys.add(key);
+      },
+      removeItem: key => storage.removeItem(key),
+    };
   };
 
   const persisted = (key: string, entry: SliceEntries[string]) => {
@@ -78,7 +92,7 @@ export const createPersistedStore = <Entries extends SliceEntries>(
       {
         key,
         keyPrefix,
-        storage: watchedStorage,
+        storage: storageFor(entry),
         version: Math.max(1, ...Object.keys(migrations).map(Number)),
         // The default gives up after 5 s and overwrites what it could not read.
         timeout: 0,
