@@ -153,7 +153,7 @@ test('of 50 friends only those near the screen are drawn, and the last can be re
   const mine = await world.open(me);
   await mine.goTo('Friends');
   await friendRow(mine, 'Sample 0').hover();
-  expect(await mine.button(/^Sample \d/).count()).toBeLessThan(25);
+  expect(await mine.button(/^Sample \d/).count()).toBeLessThan(20);
   await mine.page.mouse.wheel(0, 9000);
   await expect(friendRow(mine, 'Sample 49')).toBeInViewport();
 });

@@ -26,6 +26,8 @@ import {GUTTER} from 'src/theme';
 import {FriendFilters} from './FriendFilters';
 import {FriendRow} from './FriendRow';
 
+// Every mounted row has a ticking timer, so few are kept beyond the edge.
+const OFF_SCREEN_POINTS = 80;
 // Otherwise a friend who moves to the top would land above the visible part.
 const NO_ANCHORING = {disabled: true};
 
@@ -130,6 +132,7 @@ export const FriendList: FC = () => {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        drawDistance={OFF_SCREEN_POINTS}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={touchHandlers.onScrollBeginDrag}
