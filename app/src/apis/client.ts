@@ -22,6 +22,11 @@ export class ApiError extends Error {
   }
 }
 
+/** For `catch` in a job, so that it retries only what could still pass. */
+export const rethrowUnlessFinal = (error: unknown): void => {
+  if (!(error instanceof ApiError && error.isFinal)) throw error;
+};
+
 type Request<Reply> = {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;

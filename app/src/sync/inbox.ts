@@ -1,6 +1,6 @@
 import type {Notice, ReceivedAlert} from '@safety/core';
 import {getAlerts, postAlertSeen} from 'src/apis/alerts';
-import {ApiError} from 'src/apis/client';
+import {rethrowUnlessFinal} from 'src/apis/client';
 import {getNotices} from 'src/apis/friends';
 import {putProfile} from 'src/apis/profile';
 import {
@@ -99,9 +99,7 @@ export const syncInbox = (scope: Scope): void => {
 
   const seenJob = scope.catchUpJob(async () => {
     for (const id of store.getState().alerts.unreportedIds) {
-      await postAlertSeen(http, id).catch((error: unknown) => {
-        if (!(error instanceof ApiError && error.isFinal)) throw error;
-      });
+      await postAlertSeen(http, id).catch(rethrowUnlessFinal);
       store.dispatch(alertSeenReported(id));
     }
   });

@@ -34,10 +34,14 @@ export const startOutbox = (scope: Scope): Outbox => {
   let checkInTap: ClockMark | null = null;
   let justRaisedAlertId: string | null = null;
 
+  const retryTimeOf = (error: unknown) =>
+    error instanceof ApiError && error.retryAfterMs !== null
+      ? clock.now() + error.retryAfterMs
+      : null;
+
   // The screen says "will send" only once that would survive a restart.
   const reportDelay = async (id: string, error: unknown) => {
-    const wait = error instanceof ApiError ? error.retryAfterMs : null;
-    const heldUntil = wait === null ? null : clock.now() + wait;
+    const heldUntil = retryTimeOf(error);
     const sendState = (await store.save('outbox')) ? 'waiting' : 'unsaved';
     store.dispatch(sendDelayed({id, sendState, heldUntil}));
   };
@@ -61,8 +65,8 @@ export const startOutbox = (scope: Scope): Outbox => {
         await reportDelay(id, error);
         throw error;
       }
-      const {code, retryAfterMs} = error;
-      const retryAt = retryAfterMs === null ? null : clock.now() + retryAfterMs;
+      const {code} = error;
+      const retryAt = retryTimeOf(error);
       store.dispatch(
         alertRefused({id, code, retryAt, note: request.note ?? ''}),
       );

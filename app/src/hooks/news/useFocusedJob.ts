@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
-import {ApiError} from 'src/apis/client';
+import {rethrowUnlessFinal} from 'src/apis/client';
 import {useAccount} from 'src/contexts/RuntimeContext';
 import {type Job, createJob} from 'src/sync/job';
 
@@ -14,11 +14,7 @@ export const useFocusedJob = (work: () => Promise<unknown>): (() => void) => {
 
   useFocusEffect(
     useCallback(() => {
-      const job = createJob(() =>
-        work().catch((error: unknown) => {
-          if (!(error instanceof ApiError && error.isFinal)) throw error;
-        }),
-      );
+      const job = createJob(() => work().catch(rethrowUnlessFinal));
       current.current = job;
       let coveredGaps = 0;
       const catchUp = () => {
