@@ -162,6 +162,8 @@ test.each([
     await sender.kill();
     damage(sender, a.id);
     await sender.launch();
+    // It may read "sending" until this launch's first try has failed.
+    await sender.untilCardIs('waiting');
     expect(sender.card()).toEqual(card);
     expect(sender.friend(b).displayName).toBe('Sample B');
     expect(sender.state().alerts.byId).toEqual({});
